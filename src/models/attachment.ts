@@ -1,0 +1,25 @@
+export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'] as const;
+export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
+
+export const ATTACHMENT_OWNER_TYPES = ['lab', 'imaging', 'none'] as const;
+export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
+
+export interface Attachment {
+  id: string;
+  /** A file name inside the attachment directory, whose absolute path changes on iOS. */
+  fileUri: string;
+  /** The file name of a small JPEG in the same directory. Null for a PDF. */
+  thumbnailUri: string | null;
+  mime: AttachmentMimeType;
+  sizeBytes: number;
+  /** In pixels. Null for a PDF. */
+  width: number | null;
+  height: number | null;
+  /** The name of the picked file, for display only. */
+  originalName: string | null;
+  /** When the file was added, in epoch milliseconds. */
+  takenAt: number;
+  ownerType: AttachmentOwnerType;
+  ownerId: string | null;
+  caption: string | null;
+}

@@ -1,0 +1,146 @@
+import type { NotificationPayload } from '@/platform/notifier';
+
+import type { Checkup } from './checkup';
+import type { Dose } from './dose';
+import type { Formatter } from './formatter';
+import { groupBy } from './group-by';
+import { addDaysToDate, MINUTE_MS, toInstant } from './local-date';
+import { isMedicineActive, type Medicine } from './medicine';
+import {
+  createNotificationId,
+  type NotificationKind,
+  type NotificationOwner,
+} from './notification-id';
+import {
+  createCheckupText,
+  createDoseText,
+  REFILL_NOTICE,
+  type NotificationText,
+  type TextOptions,
+} from './notification-text';
+import type { Settings } from './settings';
+
+/** iOS keeps at most 64 pending notifications. */
+export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const REFILL_NOTICE_COUNT = 3;
+const CHECKUP_REMINDER_TIME = '09:00';
+
+export interface PlannedNotification {
+  id: string;
+  fireAt: number;
+  payload: NotificationPayload;
+}
+
+export interface NotificationPlan {
+  /** The nearest future notifications, in order of time. */
+  notifications: PlannedNotification[];
+  /** Notifications whose time has come and that still apply. The OS may not have delivered them. */
+  elapsedIds: Set<string>;
+  /** The time of the last planned dose reminder if later doses have none yet, else null. */
+  coveredUntil: number | null;
+}
+
+export interface PlanInput {
+  now: number;
+  /** All generated doses from yesterday on, in chronological order. */
+  doses: Dose[];
+  medicines: Medicine[];
+  checkups: Checkup[];
+  settings: Pick<Settings, 'reminderSound' | 'namesInReminders'>;
+  formatter: Formatter;
+}
+
+interface Candidate {
+  owner: NotificationOwner;
+  kind: NotificationKind;
+  fireAt: number;
+  createText: (options: TextOptions) => NotificationText;
+}
+
+export function needsReminders(medicine: Medicine): boolean {
+  return isMedicineActive(medicine) && medicine.remindersOn;
+}
+
+function listDoseCandidates(doses: Dose[], medicines: Medicine[]): Candidate[] {
+  const remindedMedicines = new Map(
+    medicines.filter(needsReminders).map((medicine) => [medicine.id, medicine]),
+  );
+  const remindedDoses = doses.filter((dose) => remindedMedicines.has(dose.medicineId));
+  const dosesByTime = groupBy(remindedDoses, (dose) => dose.scheduledAt);
+
+  return remindedDoses.flatMap((dose) => {
+    if (dose.recordedAt !== null) return [];
+    const createCandidate = (kind: 'due' | 'followUp' | 'snooze', fireAt: number): Candidate => ({
+      owner: { type: 'dose', id: dose.id },
+      kind,
+      fireAt,
+      createText: (options) =>
+        createDoseText(dose, kind, dosesByTime.get(dose.scheduledAt) ?? [], options),
+    });
+    const followUpMinutes = remindedMedicines.get(dose.medicineId)?.followUpMinutes ?? 0;
+    const candidates = [createCandidate('due', dose.scheduledAt)];
+    if (followUpMinutes > 0) {
+      candidates.push(createCandidate('followUp', dose.scheduledAt + followUpMinutes * MINUTE_MS));
+    }
+    if (dose.snoozedUntil !== null) candidates.push(createCandidate('snooze', dose.snoozedUntil));
+    return candidates;
+  });
+}
+
+function listCheckupCandidates(checkup: Checkup): Candidate[] {
+  if (checkup.doneDate !== null) return [];
+  const createCandidate = (kind: 'lead' | 'due', daysBefore: number): Candidate => ({
+    owner: { type: 'checkup', id: checkup.id },
+    kind,
+    fireAt: toInstant(addDaysToDate(checkup.dueDate, -daysBefore), CHECKUP_REMINDER_TIME),
+    createText: (options) => createCheckupText(checkup, kind, options),
+  });
+  const due = createCandidate('due', 0);
+  return checkup.leadDays > 0 ? [createCandidate('lead', checkup.leadDays), due] : [due];
+}
+
+function continuesAfterGeneratedDoses(medicine: Medicine): boolean {
+  const { endDate, lastGeneratedDate } = medicine;
+  return needsReminders(medicine) && (endDate === null || endDate > lastGeneratedDate);
+}
+
+function getCandidateId({ owner, kind }: Candidate): string {
+  return createNotificationId(owner, kind);
+}
+
+export function planNotifications(input: PlanInput): NotificationPlan {
+  const { now, doses, medicines, checkups, settings, formatter } = input;
+  const candidates = [
+    ...listDoseCandidates(doses, medicines),
+    ...checkups.flatMap(listCheckupCandidates),
+  ].sort((first, second) => first.fireAt - second.fireAt);
+  const upcoming = candidates.filter((candidate) => candidate.fireAt > now);
+  const nearest = upcoming.slice(0, MAX_SCHEDULED_NOTIFICATIONS);
+
+  const hasMore = upcoming.length > nearest.length || medicines.some(continuesAfterGeneratedDoses);
+  const doseReminders = nearest.filter(
+    ({ owner, kind }) => owner.type === 'dose' && kind === 'due',
+  );
+  const lastReminders = hasMore ? doseReminders.slice(-REFILL_NOTICE_COUNT) : [];
+
+  const notifications = nearest.map((candidate): PlannedNotification => {
+    const { title, body } = candidate.createText({ formatter, ...settings });
+    return {
+      id: getCandidateId(candidate),
+      fireAt: candidate.fireAt,
+      payload: {
+        title,
+        body: lastReminders.includes(candidate) ? `${body}\n${REFILL_NOTICE}` : body,
+        category: candidate.owner.type === 'dose' ? 'dose' : 'plain',
+        sound: settings.reminderSound,
+        timing: candidate.kind === 'snooze' ? 'instant' : 'wallClock',
+      },
+    };
+  });
+
+  return {
+    notifications,
+    elapsedIds: new Set(candidates.filter(({ fireAt }) => fireAt <= now).map(getCandidateId)),
+    coveredUntil: lastReminders.at(-1)?.fireAt ?? null,
+  };
+}

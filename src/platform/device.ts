@@ -1,0 +1,11 @@
+import type { LocaleSettings } from '@/models/formatter';
+
+export interface Device {
+  readonly appVersion: string;
+  getLocaleSettings(): LocaleSettings;
+  /** Calls `listener` each time the app returns to the foreground. Returns the unsubscriber. */
+  onForeground(listener: () => void): () => void;
+  openSettings(page: 'application' | 'notifications' | 'alarms'): Promise<void>;
+  playHaptic(): void;
+  hideSplashScreen(): void;
+}

@@ -1,0 +1,97 @@
+import { and, between, eq, gt, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+
+import type { Dose } from '@/models/dose';
+import type { DateRange, LocalDate } from '@/models/local-date';
+
+import type { Database } from './database';
+import { insertRows } from './insert-rows';
+import { doses } from './schema/doses';
+
+/** A literal, so that SQLite can use the partial index `doses_pending`. */
+const isPending = sql`${doses.state} = 'pending'`;
+
+const chronologicalOrder = [doses.plannedDate, doses.plannedTime, doses.medicineName, doses.id];
+
+export function findDose(database: Database, id: string): Dose | undefined {
+  return database.select().from(doses).where(eq(doses.id, id)).get();
+}
+
+/** Returns the doses whose `doseDate` lies in the range, in chronological order. */
+export function listDoses(database: Database, { from, to }: DateRange): Dose[] {
+  return database
+    .select()
+    .from(doses)
+    .where(between(doses.doseDate, from, to))
+    .orderBy(...chronologicalOrder)
+    .all();
+}
+
+export function listMedicineDosesFrom(
+  database: Database,
+  medicineId: string,
+  plannedDate: LocalDate,
+): Dose[] {
+  return database
+    .select()
+    .from(doses)
+    .where(and(eq(doses.medicineId, medicineId), gte(doses.plannedDate, plannedDate)))
+    .orderBy(...chronologicalOrder)
+    .all();
+}
+
+export function listPendingDoses(database: Database): Dose[] {
+  return database.select().from(doses).where(isPending).all();
+}
+
+export function findEarliestPendingDose(database: Database): Dose | undefined {
+  return database.select().from(doses).where(isPending).orderBy(doses.scheduledAt).limit(1).get();
+}
+
+export function listAutomaticMissesFrom(database: Database, doseDate: LocalDate): Dose[] {
+  return database
+    .select()
+    .from(doses)
+    .where(and(gte(doses.doseDate, doseDate), eq(doses.state, 'missed'), isNull(doses.recordedAt)))
+    .all();
+}
+
+export function listRecordedDosesWithNotifications(database: Database, range: DateRange): Dose[] {
+  return database
+    .select()
+    .from(doses)
+    .where(
+      and(
+        between(doses.doseDate, range.from, range.to),
+        isNotNull(doses.recordedAt),
+        ne(doses.notificationIds, []),
+      ),
+    )
+    .all();
+}
+
+export function insertDoses(database: Database, newDoses: Dose[]): void {
+  insertRows(database, doses, newDoses);
+}
+
+export function updateDose(database: Database, id: string, values: Partial<Dose>): void {
+  database.update(doses).set(values).where(eq(doses.id, id)).run();
+}
+
+export function deleteDose(database: Database, id: string): void {
+  database.delete(doses).where(eq(doses.id, id)).run();
+}
+
+export function deletePendingDosesAfter(database: Database, instant: number): void {
+  database
+    .delete(doses)
+    .where(and(isPending, gt(doses.scheduledAt, instant)))
+    .run();
+}
+
+export function clearSnoozes(database: Database, medicineId: string): void {
+  database
+    .update(doses)
+    .set({ snoozedUntil: null })
+    .where(and(eq(doses.medicineId, medicineId), isNotNull(doses.snoozedUntil)))
+    .run();
+}
