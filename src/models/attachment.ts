@@ -1,3 +1,5 @@
+import type { LocalDate } from './local-date';
+
 export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'] as const;
 export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
 
@@ -22,4 +24,25 @@ export interface Attachment {
   ownerType: AttachmentOwnerType;
   ownerId: string | null;
   caption: string | null;
+}
+
+/** A lab result or an imaging exam, as the target of an attachment's link. */
+export interface LinkedEntry {
+  type: Exclude<AttachmentOwnerType, 'none'>;
+  id: string;
+  date: LocalDate;
+  /** `Lab result`, or the imaging type such as `Ultrasound`. */
+  title: string;
+  labName: string | null;
+}
+
+export interface DatedAttachment extends Attachment {
+  /** The date of the linked entry. Without one, the date on which the file was added. */
+  date: LocalDate;
+  entry: LinkedEntry | null;
+}
+
+/** `Lab result · City Hospital`, `Ultrasound` */
+export function formatEntryName({ title, labName }: LinkedEntry): string {
+  return labName === null ? title : `${title} · ${labName}`;
 }

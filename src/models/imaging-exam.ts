@@ -1,3 +1,4 @@
+import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
 
 export const IMAGING_TYPES = ['ultrasound', 'elastography', 'CT', 'MRI', 'other'] as const;
@@ -21,4 +22,30 @@ export interface ImagingExam {
   /** Elastography only. */
   capDbm: number | null;
   createdAt: number;
+}
+
+export const STIFFNESS_UNIT = 'kPa';
+export const CAP_UNIT = 'dB/m';
+
+/** `6.4 kPa` */
+export function formatStiffness(stiffnessKpa: number, formatter: Formatter): string {
+  return `${formatter.formatNumber(stiffnessKpa)} ${STIFFNESS_UNIT}`;
+}
+
+/** `231 dB/m` */
+export function formatCap(capDbm: number, formatter: Formatter): string {
+  return `${formatter.formatNumber(capDbm)} ${CAP_UNIT}`;
+}
+
+/** `6.4 kPa · CAP 231 dB/m`, or either part alone. Empty without a measurement. */
+export function formatMeasurements(
+  { stiffnessKpa, capDbm }: Pick<ImagingExam, 'stiffnessKpa' | 'capDbm'>,
+  formatter: Formatter,
+): string {
+  return [
+    stiffnessKpa !== null && formatStiffness(stiffnessKpa, formatter),
+    capDbm !== null && `CAP ${formatCap(capDbm, formatter)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,0 +1,57 @@
+import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+
+import { groupBy } from '@/models/group-by';
+import { MARKERS, type LabResult, type LabValue } from '@/models/lab-result';
+import type { DateRange } from '@/models/local-date';
+
+import type { Database } from './database';
+import { createRangeFilter } from './date-range-filter';
+import { insertRows } from './insert-rows';
+import { labResults, labValues } from './schema/records';
+
+const NEWEST_FIRST = [desc(labResults.date), desc(labResults.createdAt)];
+
+function compareByMarker(first: LabValue, second: LabValue): number {
+  return MARKERS.indexOf(first.marker) - MARKERS.indexOf(second.marker);
+}
+
+function selectLabResults(database: Database, filter: SQL | undefined): LabResult[] {
+  const values = database
+    .select(getTableColumns(labValues))
+    .from(labValues)
+    .innerJoin(labResults, eq(labResults.id, labValues.labResultId))
+    .where(filter)
+    .all();
+  const valuesByResultId = groupBy(values, ({ labResultId }) => labResultId);
+  return database
+    .select()
+    .from(labResults)
+    .where(filter)
+    .orderBy(...NEWEST_FIRST)
+    .all()
+    .map((row) => ({ ...row, values: (valuesByResultId.get(row.id) ?? []).sort(compareByMarker) }));
+}
+
+/** Returns the results newest first, each with its values in the order of `MARKERS`. */
+export function listLabResults(database: Database, range?: DateRange): LabResult[] {
+  return selectLabResults(database, createRangeFilter(labResults.date, range));
+}
+
+export function findLabResult(database: Database, id: string): LabResult | undefined {
+  return selectLabResults(database, eq(labResults.id, id))[0];
+}
+
+/** Inserts the result, or replaces the one with its id. */
+export function upsertLabResult(database: Database, { values, ...row }: LabResult): void {
+  database
+    .insert(labResults)
+    .values(row)
+    .onConflictDoUpdate({ target: labResults.id, set: row })
+    .run();
+  database.delete(labValues).where(eq(labValues.labResultId, row.id)).run();
+  insertRows(database, labValues, values);
+}
+
+export function deleteLabResultRow(database: Database, id: string): void {
+  database.delete(labResults).where(eq(labResults.id, id)).run();
+}
