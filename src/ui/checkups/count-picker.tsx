@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/hooks/use-session';
+import { AppText } from '@/ui/components/app-text';
+import { ChipChoice } from '@/ui/components/chip';
+import { IconButton } from '@/ui/components/icon-button';
+import { SPACING } from '@/ui/tokens/layout';
+
+interface Props {
+  /** The spoken name of the presets. */
+  label: string;
+  /** The current value in words. */
+  description: string;
+  unit: 'day' | 'month';
+  value: number;
+  minimum: number;
+  maximum: number;
+  presets: number[];
+  onChange: (value: number) => void;
+}
+
+/** A bounded integer: a preset takes one tap, and the stepper reaches the values between. */
+export function CountPicker(props: Props): ReactElement {
+  const { label, description, unit, value, minimum, maximum, presets, onChange } = props;
+  const formatter = useFormatter();
+  return (
+    <View style={styles.picker}>
+      <View style={styles.stepper}>
+        <AppText aria-live="polite" style={styles.description}>
+          {description}
+        </AppText>
+        <IconButton
+          icon="remove"
+          label={`One ${unit} fewer`}
+          variant="filled"
+          disabled={value <= minimum}
+          onPress={() => onChange(value - 1)}
+        />
+        <IconButton
+          icon="add"
+          label={`One ${unit} more`}
+          variant="filled"
+          disabled={value >= maximum}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
+      <ChipChoice
+        label={label}
+        options={presets.map((preset) => ({
+          value: preset,
+          label: String(preset),
+          spokenLabel: formatter.formatCount(preset, unit),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.md },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  description: { flex: 1 },
+});
