@@ -1,3 +1,4 @@
+import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
 
 export const ATTACHMENT_MIME_TYPES = ['image/jpeg', 'application/pdf'] as const;
@@ -5,6 +6,8 @@ export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
 
 export const ATTACHMENT_OWNER_TYPES = ['lab', 'imaging', 'none'] as const;
 export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
+
+export const MAX_CAPTION_LENGTH = 200;
 
 export interface Attachment {
   id: string;
@@ -36,6 +39,8 @@ export interface LinkedEntry {
   labName: string | null;
 }
 
+export type EntryReference = Pick<LinkedEntry, 'type' | 'id'>;
+
 export interface DatedAttachment extends Attachment {
   /** The date of the linked entry. Without one, the date on which the file was added. */
   date: LocalDate;
@@ -45,4 +50,28 @@ export interface DatedAttachment extends Attachment {
 /** `Lab result · City Hospital`, `Ultrasound` */
 export function formatEntryName({ title, labName }: LinkedEntry): string {
   return labName === null ? title : `${title} · ${labName}`;
+}
+
+/** `Photo` or `PDF` */
+export function getAttachmentKind({ mime }: Attachment): string {
+  return mime === 'application/pdf' ? 'PDF' : 'Photo';
+}
+
+/** The caption, else the file name of a PDF, else the kind. A photo's file name says nothing. */
+export function getAttachmentTitle(attachment: Attachment): string {
+  const fileName = attachment.mime === 'application/pdf' ? attachment.originalName : null;
+  return attachment.caption ?? fileName ?? getAttachmentKind(attachment);
+}
+
+/** Returns `['2 photos', '1 PDF']`, without the kinds that are absent. */
+export function formatAttachmentCounts(
+  attachments: readonly Attachment[],
+  { formatCount }: Formatter,
+): string[] {
+  const pdfCount = attachments.filter(({ mime }) => mime === 'application/pdf').length;
+  const photoCount = attachments.length - pdfCount;
+  return [
+    ...(photoCount > 0 ? [formatCount(photoCount, 'photo')] : []),
+    ...(pdfCount > 0 ? [formatCount(pdfCount, 'PDF')] : []),
+  ];
 }

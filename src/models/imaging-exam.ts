@@ -24,6 +24,9 @@ export interface ImagingExam {
   createdAt: number;
 }
 
+/** The fields that the imaging form sets. */
+export type ImagingExamInput = Omit<ImagingExam, 'id' | 'createdAt'>;
+
 export const STIFFNESS_UNIT = 'kPa';
 export const CAP_UNIT = 'dB/m';
 

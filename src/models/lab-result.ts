@@ -31,3 +31,14 @@ export interface LabResult {
   /** At least one, and at most one per marker. */
   values: LabValue[];
 }
+
+export type LabValueInput = Omit<LabValue, 'id' | 'labResultId'>;
+
+/** The fields that the lab form sets. */
+export interface LabResultInput extends Pick<LabResult, 'date' | 'labName' | 'notes'> {
+  values: LabValueInput[];
+}
+
+export interface LabResultSummary extends Pick<LabResult, 'id' | 'date' | 'labName'> {
+  valueCount: number;
+}

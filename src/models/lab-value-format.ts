@@ -77,3 +77,13 @@ export function getRangeArrow(labValue: ValueFields & RangeFields): string | nul
   const flag = getRangeFlag(labValue);
   return flag && RANGE_ARROWS[flag];
 }
+
+/** `44 U/L ↑` */
+export function formatFlaggedValue(
+  labValue: ValueFields & RangeFields,
+  formatter: Formatter,
+): string {
+  return [formatLabValueWithUnit(labValue, formatter), getRangeArrow(labValue)]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -1,8 +1,15 @@
-import { desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { count, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/models/group-by';
-import { MARKERS, type LabResult, type LabValue } from '@/models/lab-result';
+import {
+  MARKERS,
+  type LabResult,
+  type LabResultSummary,
+  type LabValue,
+  type Marker,
+} from '@/models/lab-result';
 import type { DateRange } from '@/models/local-date';
+import type { MarkerReading } from '@/models/marker-series';
 
 import type { Database } from './database';
 import { createRangeFilter } from './date-range-filter';
@@ -39,6 +46,30 @@ export function listLabResults(database: Database, range?: DateRange): LabResult
 
 export function findLabResult(database: Database, id: string): LabResult | undefined {
   return selectLabResults(database, eq(labResults.id, id))[0];
+}
+
+/** Returns the results newest first, without reading their values. */
+export function listLabSummaries(database: Database): LabResultSummary[] {
+  const { id, date, labName } = labResults;
+  return database
+    .select({ id, date, labName, valueCount: count() })
+    .from(labResults)
+    .innerJoin(labValues, eq(labValues.labResultId, id))
+    .groupBy(id)
+    .orderBy(...NEWEST_FIRST)
+    .all();
+}
+
+/** Returns the values of `marker`, newest first. To SQLite a negative `limit` means no limit. */
+export function listReadings(database: Database, marker: Marker, limit = -1): MarkerReading[] {
+  return database
+    .select({ date: labResults.date, labName: labResults.labName, labValue: labValues })
+    .from(labResults)
+    .innerJoin(labValues, eq(labValues.labResultId, labResults.id))
+    .where(eq(labValues.marker, marker))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit)
+    .all();
 }
 
 /** Inserts the result, or replaces the one with its id. */
