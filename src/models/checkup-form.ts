@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_LEAD_DAYS, MAX_REPEAT_MONTHS, type Checkup, type CheckupInput } from './checkup';
+import { collapseWhitespace } from './collapse-whitespace';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_ITEM_LENGTH = 60;
@@ -20,10 +21,6 @@ export const COMMON_ITEMS = [
 
 /** A comma before a digit belongs to a name, as in `1,25-dihydroxyvitamin D`. */
 const ITEM_SEPARATOR_PATTERN = /[;；，、\n]|,(?!\d)/;
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 function splitItems(text: string): string[] {
   return text.split(ITEM_SEPARATOR_PATTERN).map(collapseWhitespace).filter(Boolean);

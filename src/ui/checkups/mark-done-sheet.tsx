@@ -55,7 +55,7 @@ export function MarkDoneSheet({ checkup, errorMessage, onConfirm, onClose }: Pro
       )}
       {errorMessage ? <FieldError message={errorMessage} /> : null}
       <Button
-        label="Mark done"
+        label="Confirm"
         icon="check"
         onPress={() => onConfirm({ doneDate, shouldCreateNext })}
       />
