@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createScheduleTime } from '@/models/dose-day';
+import { createScheduleTime, type ScheduleTime } from '@/models/dose-day';
 import { createFormatter, type Formatter } from '@/models/formatter';
 import { toLocalDate, type LocalDate } from '@/models/local-date';
 import type { Settings } from '@/models/settings';
@@ -31,4 +31,11 @@ export function useCalendarDate(): LocalDate {
 export function useDoseDate(): LocalDate {
   const { dayBoundaryHour } = useSettings();
   return useSession((state) => createScheduleTime(state.now, dayBoundaryHour).today);
+}
+
+/** Changes every minute. */
+export function useScheduleTime(): ScheduleTime {
+  const { dayBoundaryHour } = useSettings();
+  const now = useSession((state) => state.now);
+  return createScheduleTime(now, dayBoundaryHour);
 }

@@ -5,6 +5,14 @@ export const DOSE_STATES = ['pending', 'taken', 'late', 'skipped', 'missed'] as 
 export type DoseState = (typeof DOSE_STATES)[number];
 export type FinalDoseState = Exclude<DoseState, 'pending'>;
 
+export const DOSE_STATE_LABELS: Record<DoseState, string> = {
+  pending: 'Pending',
+  taken: 'Taken',
+  late: 'Late',
+  skipped: 'Skipped',
+  missed: 'Missed',
+};
+
 /** The part of a dose that marking, skipping and undoing change. */
 export interface DoseOutcome {
   state: DoseState;

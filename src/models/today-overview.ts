@@ -3,6 +3,13 @@ import type { Dose } from './dose';
 import type { LocalDate } from './local-date';
 import type { Medicine } from './medicine';
 
+export interface DayDoses {
+  date: LocalDate;
+  doses: Dose[];
+  /** The medicines that are not deleted. */
+  medicines: Medicine[];
+}
+
 export interface TodayOverview {
   today: LocalDate;
   /** Today's doses, after any of yesterday's that are still within their on-time window. */

@@ -16,31 +16,38 @@ import { findDose, updateDose } from '@/storage/dose-repository';
 import type { Services } from './services';
 import { commitScheduleWrite } from './sync-schedule';
 
-/** Returns the outcome that the dose had before, which `restoreDoseOutcome` accepts. */
-function changeOutcome(
+// Each exported function returns the doses as they were before, which `restoreDoses` accepts.
+
+function changeOutcomes(
   services: Services,
-  doseId: string,
+  doseIds: string[],
   createOutcome: (dose: Dose, time: ScheduleTime) => DoseOutcome,
-): DoseOutcome {
-  return commitScheduleWrite(services, (database, time) => {
-    const dose = findDose(database, doseId);
-    if (!dose) throw new UserError('This dose is no longer in your plan.');
-    if (!isDayEditable(dose.doseDate, time.today)) {
-      throw new UserError(`Only today and the last ${EDITABLE_DAY_COUNT} days can be changed.`);
-    }
-    const changedDose = { ...dose, ...createOutcome(dose, time) };
-    const isRecorded = changedDose.recordedAt !== null;
-    updateDose(database, doseId, isRecorded ? changedDose : advanceDose(changedDose, time));
-    return { state: dose.state, takenAt: dose.takenAt, recordedAt: dose.recordedAt };
-  });
+): Dose[] {
+  return commitScheduleWrite(services, (database, time) =>
+    doseIds.map((doseId) => {
+      const dose = findDose(database, doseId);
+      if (!dose) throw new UserError('This dose is no longer in your plan.');
+      if (!isDayEditable(dose.doseDate, time.today)) {
+        throw new UserError(`Only today and the last ${EDITABLE_DAY_COUNT} days can be changed.`);
+      }
+      const { state, takenAt, recordedAt } = createOutcome(dose, time);
+      const changedDose = { ...dose, state, takenAt, recordedAt };
+      updateDose(
+        database,
+        doseId,
+        recordedAt === null ? advanceDose(changedDose, time) : changedDose,
+      );
+      return dose;
+    }),
+  );
 }
 
 /**
  * Marks a dose as taken now. Once its day is over and it is too late to be taking it, the mark
  * corrects the history and records no time. A dose that is already taken keeps its time.
  */
-export function markDose(services: Services, doseId: string): DoseOutcome {
-  return changeOutcome(services, doseId, (dose, time) => {
+export function markDose(services: Services, doseId: string): Dose[] {
+  return changeOutcomes(services, [doseId], (dose, time) => {
     if (isDoseTaken(dose)) return dose;
     return canStillBeTaken(dose, time)
       ? createTakenOutcome(dose, time.now, time.now)
@@ -49,12 +56,12 @@ export function markDose(services: Services, doseId: string): DoseOutcome {
 }
 
 /** Sets a final state without a taken time. */
-export function setDoseState(
+export function setDoseStates(
   services: Services,
-  doseId: string,
+  doseIds: string[],
   state: FinalDoseState,
-): DoseOutcome {
-  return changeOutcome(services, doseId, (_, { now }) => ({
+): Dose[] {
+  return changeOutcomes(services, doseIds, (_, { now }) => ({
     state,
     takenAt: null,
     recordedAt: now,
@@ -62,27 +69,24 @@ export function setDoseState(
 }
 
 /** Sets the taken time, which decides between taken and late. */
-export function setTakenTime(
-  services: Services,
-  doseId: string,
-  takenTime: LocalTime,
-): DoseOutcome {
-  return changeOutcome(services, doseId, (dose, { now, dayBoundaryHour }) => {
+export function setTakenTime(services: Services, doseId: string, takenTime: LocalTime): Dose[] {
+  return changeOutcomes(services, [doseId], (dose, { now, dayBoundaryHour }) => {
     const takenAt = resolveTakenAt(dose, takenTime, dayBoundaryHour);
     if (takenAt > now) throw new UserError('That time is still to come. Pick an earlier one.');
     return createTakenOutcome(dose, takenAt, now);
   });
 }
 
-export function restoreDoseOutcome(
-  services: Services,
-  doseId: string,
-  outcome: DoseOutcome,
-): DoseOutcome {
-  return changeOutcome(services, doseId, () => outcome);
+/** Clears what the user recorded. The dose is pending again, or missed if its day is over. */
+export function undoDose(services: Services, doseId: string): Dose[] {
+  return changeOutcomes(services, [doseId], () => PENDING_OUTCOME);
 }
 
-/** Clears what the user recorded. The dose is pending again, or missed if its day is over. */
-export function undoDose(services: Services, doseId: string): DoseOutcome {
-  return restoreDoseOutcome(services, doseId, PENDING_OUTCOME);
+export function restoreDoses(services: Services, previousDoses: Dose[]): Dose[] {
+  const previousById = new Map(previousDoses.map((dose) => [dose.id, dose]));
+  return changeOutcomes(
+    services,
+    [...previousById.keys()],
+    (dose) => previousById.get(dose.id) ?? dose,
+  );
 }

@@ -1,7 +1,8 @@
 import { getGenerationHorizon, listOpenDaySlots } from '@/models/dose-slots';
 import type { Medicine, MedicineInput } from '@/models/medicine';
+import type { MedicinePlan } from '@/models/medicine-edit';
 import type { Database } from '@/storage/database';
-import { clearSnoozes } from '@/storage/dose-repository';
+import { clearSnoozes, listMedicineDosesFrom } from '@/storage/dose-repository';
 import {
   endOpenPause,
   findMedicine,
@@ -11,6 +12,7 @@ import {
 } from '@/storage/medicine-repository';
 
 import { insertSlotDoses, replanMedicine } from './dose-generation';
+import { getScheduleTime } from './schedule-time';
 import type { Services } from './services';
 import { commitScheduleWrite } from './sync-schedule';
 
@@ -23,6 +25,14 @@ function getExistingMedicine(database: Database, id: string): Medicine {
 /** Returns the medicines that are not deleted, oldest first. */
 export function loadMedicines(services: Services): Medicine[] {
   return listMedicines(services.getDatabase()).filter(({ deletedAt }) => deletedAt === null);
+}
+
+/** Returns a medicine with its doses from today on, or null if it is unknown or deleted. */
+export function loadMedicinePlan(services: Services, id: string): MedicinePlan | null {
+  const database = services.getDatabase();
+  const medicine = findMedicine(database, id);
+  if (!medicine || medicine.deletedAt !== null) return null;
+  return { medicine, doses: listMedicineDosesFrom(database, id, getScheduleTime(services).today) };
 }
 
 /** Adds a medicine with all of today's doses, past times included. Returns its id. */

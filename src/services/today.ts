@@ -1,8 +1,7 @@
 import type { DayCounts } from '@/models/adherence';
-import type { Dose } from '@/models/dose';
 import { isDayEditable, isDoseOpen } from '@/models/dose-state';
 import { addDaysToDate, type DateRange, type LocalDate } from '@/models/local-date';
-import type { TodayOverview } from '@/models/today-overview';
+import type { DayDoses, TodayOverview } from '@/models/today-overview';
 import { countStreakDays, listDayCounts } from '@/storage/adherence-repository';
 import { getMetadata } from '@/storage/bookkeeping-repository';
 import { findEarliestPendingDose, listDoses } from '@/storage/dose-repository';
@@ -31,8 +30,9 @@ export function loadTodayOverview(services: Services): TodayOverview {
   };
 }
 
-export function loadDayDoses(services: Services, date: LocalDate): Dose[] {
-  return listDoses(services.getDatabase(), { from: date, to: date });
+export function loadDayDoses(services: Services, date: LocalDate): DayDoses {
+  const doses = listDoses(services.getDatabase(), { from: date, to: date });
+  return { date, doses, medicines: loadMedicines(services) };
 }
 
 export function loadDayCounts(services: Services, range: DateRange): DayCounts[] {

@@ -57,6 +57,17 @@ export function findFirstDoseDate(database: Database): LocalDate | null {
   );
 }
 
+/** True once any dose is taken, late, skipped or missed. */
+export function hasFinalDose(database: Database): boolean {
+  const day = database
+    .select({ date: doseDays.date })
+    .from(doseDays)
+    .where(sql`taken + late + skipped + missed > 0`)
+    .limit(1)
+    .get();
+  return day !== undefined;
+}
+
 /**
  * Counts the met days since the last finished day before `today` that was not met. Days without
  * doses and days in progress neither add to the streak nor break it.

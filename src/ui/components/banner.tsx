@@ -9,7 +9,7 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
-interface Props {
+export interface BannerProps {
   message: string;
   icon: IconName;
   tint?: Tint;
@@ -17,7 +17,7 @@ interface Props {
   onPress?: () => void;
 }
 
-export function Banner({ message, icon, tint = 'caution', onPress }: Props): ReactElement {
+export function Banner({ message, icon, tint = 'caution', onPress }: BannerProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = TINTS[tint];
   const style = [styles.banner, { backgroundColor: colors[background] }];

@@ -4,7 +4,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useDiscardGuard, type Editor } from '@/hooks/use-editor';
 import { SPACING } from '@/ui/tokens/layout';
+import { COMPACT_MAX_SCALE } from '@/ui/tokens/typography';
 
+import { AppText } from './app-text';
 import { Button } from './button';
 import { ConfirmationSheet } from './confirmation-sheet';
 import { FieldError } from './field';
@@ -22,6 +24,8 @@ interface Props {
   isDirty: boolean;
   /** Points to the fields' errors from the footer, since they may be scrolled out of view. */
   hasFieldErrors: boolean;
+  /** What saving will do. It is shown above the button unless there is an error. */
+  footerNote?: string | null;
   onSave: () => void;
   children: ReactNode;
 }
@@ -32,6 +36,7 @@ export function FormScreen({
   editor,
   isDirty,
   hasFieldErrors,
+  footerNote,
   onSave,
   children,
 }: Props): ReactElement {
@@ -45,6 +50,16 @@ export function FormScreen({
       footer={
         <>
           {footerError ? <FieldError message={footerError} /> : null}
+          {!footerError && footerNote ? (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={COMPACT_MAX_SCALE}
+            >
+              {footerNote}
+            </AppText>
+          ) : null}
           <Button label={saveLabel} onPress={onSave} />
         </>
       }

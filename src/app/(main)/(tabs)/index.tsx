@@ -1,7 +1,103 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
+import { useDoseDate, useFormatter, useSession } from '@/hooks/use-session';
+import { useTodayAlerts } from '@/hooks/use-today-alerts';
+import type { LocalDate } from '@/models/local-date';
+import type { TodayOverview } from '@/models/today-overview';
+import { useServices } from '@/providers/services-context';
+import { publishChange } from '@/services/changes';
+import { Banner } from '@/ui/components/banner';
+import { Button } from '@/ui/components/button';
+import { ErrorState } from '@/ui/components/error-state';
+import { IconButton } from '@/ui/components/icon-button';
 import { TabScreen } from '@/ui/components/tab-screen';
+import { DoseList } from '@/ui/doses/dose-list';
+import { NoPlanState } from '@/ui/medicines/no-plan-state';
+import { CalendarSheet } from '@/ui/today/calendar-sheet';
+import { NoDosesState } from '@/ui/today/no-doses-state';
+import { ProgressCard } from '@/ui/today/progress-card';
+import { WeekStrip } from '@/ui/today/week-strip';
+
+function openDay(date: LocalDate): void {
+  router.push(`/day/${date}`);
+}
+
+function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
+  const { today, doses, medicines, weekCounts } = overview;
+  if (medicines.length === 0 && doses.length === 0) {
+    return (
+      <NoPlanState>
+        <Button
+          label="Restore a back-up"
+          variant="text"
+          size="medium"
+          onPress={() => router.push('/backup/import')}
+        />
+      </NoPlanState>
+    );
+  }
+  return (
+    <>
+      <ProgressCard overview={overview} />
+      <WeekStrip days={weekCounts} today={today} onSelect={openDay} />
+      {doses.length > 0 ? (
+        <DoseList date={today} doses={doses} medicines={medicines} />
+      ) : (
+        <NoDosesState medicines={medicines} today={today} />
+      )}
+    </>
+  );
+}
 
 export default function TodayRoute(): ReactElement {
-  return <TabScreen title="Today">{null}</TabScreen>;
+  const services = useServices();
+  const formatter = useFormatter();
+  const today = useDoseDate();
+  const overview = useSession((state) => state.overview);
+  const alerts = useTodayAlerts(overview?.expiredActionDate ?? null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="calendar"
+        label="Open past days"
+        variant="raised"
+        onPress={() => setIsCalendarOpen(true)}
+      />
+      <IconButton
+        icon="add"
+        label="Add a medicine"
+        variant="raised"
+        onPress={() => router.push('/medicine/new')}
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title="Today" overline={formatter.formatWeekdayDate(today)} actions={actions}>
+      {alerts.map((alert) => (
+        <Banner key={alert.message} {...alert} />
+      ))}
+      {overview ? (
+        <TodayContent overview={overview} />
+      ) : (
+        <ErrorState
+          title="Today’s doses could not be loaded"
+          onRetry={() => publishChange(services, 'schedule')}
+        />
+      )}
+      {isCalendarOpen && (
+        <CalendarSheet
+          today={today}
+          onSelect={(date) => {
+            setIsCalendarOpen(false);
+            if (date !== today) openDay(date);
+          }}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { LocalDate } from '@/models/local-date';
+import { hasMedicineEnded, type Medicine } from '@/models/medicine';
+import { EmptyState } from '@/ui/components/empty-state';
+import { RestIllustration } from '@/ui/illustrations/rest-illustration';
+
+const DESCRIPTIONS = {
+  tick: { title: 'Your plan has ended', message: 'Every medicine has reached its end date.' },
+  pause: {
+    title: 'All medicines are paused',
+    message: 'No doses or reminders until you resume one.',
+  },
+  leaf: { title: 'Nothing due today', message: 'Your plan has no doses for this day.' },
+};
+
+function getSign(medicines: Medicine[], today: LocalDate): keyof typeof DESCRIPTIONS {
+  const currentMedicines = medicines.filter((medicine) => !hasMedicineEnded(medicine, today));
+  if (currentMedicines.length === 0) return 'tick';
+  return currentMedicines.every((medicine) => medicine.paused) ? 'pause' : 'leaf';
+}
+
+interface Props {
+  medicines: Medicine[];
+  today: LocalDate;
+}
+
+/** Explains why a plan that has medicines has no dose today. */
+export function NoDosesState({ medicines, today }: Props): ReactElement {
+  const sign = getSign(medicines, today);
+  return (
+    <EmptyState
+      illustration={<RestIllustration sign={sign} />}
+      {...DESCRIPTIONS[sign]}
+      action={{ label: 'View medicines', onPress: () => router.push('/medicines') }}
+    />
+  );
+}
