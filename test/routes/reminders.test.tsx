@@ -94,13 +94,14 @@ describe('coverage', () => {
   test('a plan that fits entirely shows no date', async () => {
     addCheckup(services, buildCheckupInput());
     await renderApp(services, '/reminders');
-    expect(screen.getByText('Everything you have planned')).toBeOnTheScreen();
+    expect(screen.getByText('Every reminder you have set')).toBeOnTheScreen();
   });
 });
 
 describe('the preview', () => {
   beforeEach(async () => {
     addMedicine(services, buildMedicineInput());
+    addCheckup(services, buildCheckupInput({ title: 'Overdue scan', dueDate: '2027-01-18' }));
     addCheckup(services, buildCheckupInput());
     await renderApp(services, '/reminders');
   });
@@ -110,7 +111,7 @@ describe('the preview', () => {
     expect(screen.queryByText(/Entecavir|Liver scan/)).toBeNull();
   });
 
-  test('with names on it shows the medicine and the check-up', async () => {
+  test('with names on it shows the medicine and the next check-up', async () => {
     await pressControl('switch', 'Names in reminders');
     expect(screen.getByText('Entecavir · 0.5 mg')).toBeOnTheScreen();
     expect(screen.getByText('Liver scan · Sunday 31 January')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export default function RemindersRoute(): ReactElement {
         <NamesToggleRow />
       </ListGroup>
       <AppText variant="caption" color="textMuted" align="center">
-        Anyone who can see your lock screen may be able to read a reminder.
+        Others may see reminders on your lock screen.
       </AppText>
     </StackScreen>
   );

@@ -27,9 +27,9 @@ export function CheckupCard({ checkup, onOpen, onMarkDone }: Props): ReactElemen
   return (
     <Card style={getCheckupState(checkup, today) === 'overdue' && styles.overdue}>
       <CheckupSummary checkup={checkup} onPress={onOpen} />
-      {items.length > 0 && <AppText variant="caption">{formatCheckupItems(items)}</AppText>}
       <View style={styles.footer}>
         <View style={styles.details}>
+          {items.length > 0 && <AppText variant="caption">{formatCheckupItems(items)}</AppText>}
           <AppText variant="caption" color="textMuted">
             Reminder {formatLeadDays(leadDays, formatter)}
           </AppText>
@@ -54,7 +54,7 @@ export function CheckupCard({ checkup, onOpen, onMarkDone }: Props): ReactElemen
 
 const useStyles = createStylesHook((colors) => ({
   overdue: { borderWidth: 1, borderColor: colors.missed, padding: SPACING.lg - 1 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  details: { flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
+  details: { flexGrow: 1, flexBasis: 130 },
   button: { marginLeft: 'auto' },
 }));

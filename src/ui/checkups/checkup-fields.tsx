@@ -59,6 +59,7 @@ export function CheckupFields({ form, isDone }: Props): ReactElement {
           </form.Field>
         )}
       </ListGroup>
+      {!isDone && <CheckupScheduleFields form={form} />}
       <form.Field name="commonItems">
         {(field) => <CommonItemChips items={field.state.value} onChange={field.handleChange} />}
       </form.Field>
@@ -76,7 +77,6 @@ export function CheckupFields({ form, isDone }: Props): ReactElement {
           />
         )}
       </form.Field>
-      {!isDone && <CheckupScheduleFields form={form} />}
     </>
   );
 }

@@ -39,7 +39,7 @@ export function CheckupList(props: Props): ReactElement {
       )}
       ListEmptyComponent={
         <EmptyState
-          illustration={<CheckupIllustration />}
+          illustration={<CheckupIllustration badge="add" />}
           title="No check-ups planned"
           message="Add your next visit or test, and Jadewell reminds you before it is due."
           action={{ label: 'Add check-up', icon: 'add', onPress: onAdd }}
@@ -47,7 +47,7 @@ export function CheckupList(props: Props): ReactElement {
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          <ExportCard onExport={onExport} />
+          <ExportCard isPrimary={planned.length > 0} onExport={onExport} />
           {completedCount > 0 && (
             <ListGroup>
               <ListRow

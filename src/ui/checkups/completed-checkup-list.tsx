@@ -35,9 +35,9 @@ export function CompletedCheckupList({ checkups, onOpen, onBack }: Props): React
       )}
       ListEmptyComponent={
         <EmptyState
-          illustration={<CheckupIllustration />}
+          illustration={<CheckupIllustration badge="done" />}
           title="Nothing completed yet"
-          message="Check-ups that you mark done are kept here."
+          message="When you mark a check-up done, it moves to this list."
           action={{ label: 'Back to check-ups', onPress: onBack }}
         />
       }

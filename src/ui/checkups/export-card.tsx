@@ -8,7 +8,13 @@ import { Card } from '@/ui/components/card';
 import { useColors } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens/layout';
 
-export function ExportCard({ onExport }: { onExport: () => void }): ReactElement {
+interface Props {
+  /** False where the screen has another primary button. */
+  isPrimary: boolean;
+  onExport: () => void;
+}
+
+export function ExportCard({ isPrimary, onExport }: Props): ReactElement {
   const colors = useColors();
   return (
     <Card tint="accent">
@@ -38,7 +44,13 @@ export function ExportCard({ onExport }: { onExport: () => void }): ReactElement
           </AppText>
         </View>
       </View>
-      <Button label="Export PDF" icon="document" size="medium" onPress={onExport} />
+      <Button
+        label="Export PDF"
+        icon="document"
+        variant={isPrimary ? 'primary' : 'text'}
+        size="medium"
+        onPress={onExport}
+      />
     </Card>
   );
 }

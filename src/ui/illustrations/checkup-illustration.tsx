@@ -5,7 +5,13 @@ import { useColors } from '@/ui/theme';
 
 import { IllustrationFrame } from './illustration-frame';
 
-export function CheckupIllustration(): ReactElement {
+const BADGE_PATHS = {
+  add: 'M142 131v22M131 142h22',
+  done: 'M130 143l9 9l16-18',
+  deleted: 'M133 133l18 18M151 133l-18 18',
+};
+
+export function CheckupIllustration({ badge }: { badge: keyof typeof BADGE_PATHS }): ReactElement {
   const colors = useColors();
   return (
     <IllustrationFrame>
@@ -20,7 +26,7 @@ export function CheckupIllustration(): ReactElement {
       />
       <Circle cx={142} cy={142} r={26} fill={colors.primary} />
       <Path
-        d="M130 143l9 9l16-18"
+        d={BADGE_PATHS[badge]}
         fill="none"
         stroke={colors.onPrimary}
         strokeWidth={6}

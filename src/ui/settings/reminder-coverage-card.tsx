@@ -25,7 +25,7 @@ export function ReminderCoverageCard({ coveredUntil }: Props): ReactElement {
           </AppText>
           <AppText variant="headline">
             {coveredUntil === null
-              ? 'Everything you have planned'
+              ? 'Every reminder you have set'
               : `${formatWeekdayDate(toLocalDate(coveredUntil))}, ${formatTime(toLocalTime(coveredUntil))}`}
           </AppText>
         </View>
@@ -33,7 +33,7 @@ export function ReminderCoverageCard({ coveredUntil }: Props): ReactElement {
       <AppText variant="caption" color="textMuted">
         {coveredUntil === null
           ? 'Reminders arrive even when Jadewell is closed, and need no internet connection.'
-          : 'A phone holds only so many reminders at once. Jadewell adds the next ones whenever you open it or tap Taken or Snooze on a reminder. Do one of these before this date to keep dose and check-up reminders coming.'}
+          : 'A phone holds only so many reminders at once. Jadewell schedules later doses and check-ups each time you open it, or tap Taken or Snooze on a reminder.'}
       </AppText>
     </Card>
   );

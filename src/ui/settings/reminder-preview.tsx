@@ -18,7 +18,7 @@ export function ReminderPreview(): ReactElement {
   const today = useCalendarDate();
   const options = { formatter: useFormatter(), namesInReminders: useSettings().namesInReminders };
   const medicine = useMedicinesQuery().data?.find(needsReminders);
-  const checkup = useCheckupLists().data?.planned[0];
+  const checkup = useCheckupLists().data?.planned.find(({ dueDate }) => dueDate >= today);
   return (
     <View style={styles.preview}>
       <NotificationSample {...createDosePreview(medicine, today, options)} />

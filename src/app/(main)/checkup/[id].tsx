@@ -20,7 +20,7 @@ export default function CheckupRoute(): ReactElement {
       <QueryView query={query} errorTitle="This check-up could not be loaded">
         {() => (
           <EmptyState
-            illustration={<CheckupIllustration />}
+            illustration={<CheckupIllustration badge="deleted" />}
             title="This check-up was deleted"
             message="It sends no more reminders."
             action={{ label: 'See your check-ups', onPress: () => router.dismissTo('/checkups') }}
