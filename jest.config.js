@@ -7,6 +7,7 @@ const esModulePackages = ['d3-', 'internmap'];
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  transform: { ...expoPreset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${esModulePackages.join('|')}|`),
   ),

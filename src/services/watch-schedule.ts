@@ -1,5 +1,4 @@
 import { MINUTE_MS, toLocalDate } from '@/models/local-date';
-import { findEarliestPendingDose } from '@/storage/dose-repository';
 
 import { getScheduleTime } from './schedule-time';
 import type { Services } from './services';
@@ -11,15 +10,9 @@ function getDayKey(services: Services): string {
   return `${toLocalDate(now)}|${today}`;
 }
 
-function hasPendingDoseInClosedDay(services: Services): boolean {
-  const dose = findEarliestPendingDose(services.getDatabase());
-  return dose !== undefined && dose.doseDate < getScheduleTime(services).today;
-}
-
 /**
- * Keeps the schedule current while the app is open: it syncs now, on each return to the
- * foreground, at midnight, at the day boundary and until the closed day's last dose is final.
- * Calls `onTick` on each foreground and at each full minute. Returns the function that stops it.
+ * Keeps the schedule current while the app is open. It syncs and calls `onTick` now, on each return
+ * to the foreground and at each full minute. Returns the function that stops it.
  */
 export function watchSchedule(services: Services, onTick: () => void): () => void {
   const { clock, device } = services;
@@ -32,8 +25,7 @@ export function watchSchedule(services: Services, onTick: () => void): () => voi
     cancelTimer = clock.setTimer(nextMinute, () => runTick(false));
 
     const dayKey = getDayKey(services);
-    if (isForeground || dayKey !== syncedDayKey) void syncSchedule(services, 'full');
-    else if (hasPendingDoseInClosedDay(services)) void syncSchedule(services);
+    void syncSchedule(services, isForeground || dayKey !== syncedDayKey ? 'full' : 'diff');
     syncedDayKey = dayKey;
     onTick();
   }

@@ -1,0 +1,260 @@
+import { createFormatter } from '@/models/formatter';
+import { describeEditEffect } from '@/models/medicine-edit';
+import { markDose } from '@/services/doses';
+import {
+  deleteMedicine,
+  editMedicine,
+  loadMedicinePlan,
+  loadMedicines,
+  pauseMedicine,
+  resumeMedicine,
+} from '@/services/medicines';
+import { getScheduleTime } from '@/services/schedule-time';
+import { updateDose } from '@/storage/dose-repository';
+import { medicinePauses } from '@/storage/schema/medicines';
+
+import { BRITISH_LOCALE } from '../fakes/fake-device';
+import { buildMedicineInput } from '../support/medicine-builders';
+import {
+  createPlan,
+  describeDoses,
+  getDose,
+  listAllDoses,
+  listReminderTimes,
+  reopenAt,
+  respondToLatest,
+} from '../support/schedule-driver';
+import { parseDateTime, waitUntilIdle } from '../support/test-services';
+
+const TODAY = '2027-01-21';
+const TOMORROW = '2027-01-22';
+
+/** Returns a plan at `time` today, with the doses at `takenTimes` marked. */
+async function createPlanAt(time: string, times: string[], takenTimes: string[] = []) {
+  const plan = await createPlan(`${TODAY} 05:00`, { times });
+  for (const takenTime of takenTimes) {
+    markDose(plan.services, getDose(plan.services, `${TODAY} ${takenTime}`).id);
+  }
+  await reopenAt(plan.services, `${TODAY} ${time}`);
+  return plan;
+}
+
+describe('editing the times', () => {
+  test.each([
+    [
+      'moving a taken dose later adds none',
+      '08:30',
+      ['08:00'],
+      ['08:00'],
+      ['09:00'],
+      ['08:00 taken'],
+    ],
+    [
+      'moving tonight’s dose to a passed time keeps it',
+      '15:00',
+      ['20:00'],
+      [],
+      ['08:00'],
+      ['20:00 pending'],
+    ],
+    ['moving a future dose replaces it', '15:00', ['20:00'], [], ['21:00'], ['21:00 pending']],
+    [
+      'an added time joins today',
+      '10:00',
+      ['08:00', '20:00'],
+      ['08:00'],
+      ['08:00', '14:00', '20:00'],
+      ['08:00 taken', '14:00 pending', '20:00 pending'],
+    ],
+    [
+      'the remainder is filled latest first',
+      '10:00',
+      ['08:00', '20:00'],
+      ['08:00'],
+      ['12:00', '21:00'],
+      ['08:00 taken', '21:00 pending'],
+    ],
+    [
+      'a removed time leaves today',
+      '10:00',
+      ['08:00', '20:00'],
+      ['08:00'],
+      ['08:00'],
+      ['08:00 taken'],
+    ],
+    [
+      'a dose taken early counts toward the total',
+      '10:00',
+      ['20:00'],
+      ['20:00'],
+      ['21:00'],
+      ['20:00 taken'],
+    ],
+  ])('%s', async (_, now, oldTimes, takenTimes, newTimes, expectedDoses) => {
+    const { services, medicineId } = await createPlanAt(now, oldTimes, takenTimes);
+
+    editMedicine(services, medicineId, buildMedicineInput({ times: newTimes }));
+
+    expect(describeDoses(services, TODAY)).toEqual(expectedDoses);
+    expect(describeDoses(services, TOMORROW)).toEqual(newTimes.map((time) => `${time} pending`));
+  });
+
+  test('tonight’s kept dose keeps its reminder', async () => {
+    const { services, medicineId } = await createPlanAt('15:00', ['20:00']);
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['08:00'] }));
+    expect(await listReminderTimes(services, TODAY)).toEqual(['20:00']);
+  });
+
+  test('an overdue dose whose time moved later is reminded at the new time', async () => {
+    const { services, medicineId } = await createPlanAt('08:30', ['08:00']);
+
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['09:00'] }));
+
+    expect(describeDoses(services, TODAY)).toEqual(['08:00 pending']);
+    expect(await listReminderTimes(services, TODAY)).toEqual(['09:00']);
+  });
+
+  test('the editor’s note names the next dose and the first one on the new schedule', async () => {
+    const { services, medicineId } = await createPlanAt('15:00', ['20:00']);
+    const note = describeEditEffect(
+      loadMedicinePlan(services, medicineId)!,
+      buildMedicineInput({ times: ['08:00'] }),
+      getScheduleTime(services),
+      createFormatter(BRITISH_LOCALE),
+    );
+    expect(note).toContain('next dose, today at 20:00');
+    expect(note).toContain('new schedule is tomorrow at 08:00');
+  });
+});
+
+describe('editing other fields', () => {
+  test('a new name and amount reach future doses only', async () => {
+    const times = ['08:00', '20:00'];
+    const { services, medicineId } = await createPlanAt('10:00', times, ['08:00']);
+
+    editMedicine(
+      services,
+      medicineId,
+      buildMedicineInput({ times, name: 'Tenofovir', doseAmount: 25 }),
+    );
+
+    expect(getDose(services, `${TODAY} 08:00`)).toMatchObject({
+      medicineName: 'Entecavir',
+      doseAmount: 0.5,
+    });
+    expect(getDose(services, `${TODAY} 20:00`)).toMatchObject({
+      medicineName: 'Tenofovir',
+      doseAmount: 25,
+    });
+  });
+
+  test('a future dose keeps its snooze', async () => {
+    const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
+    const snoozedUntil = parseDateTime(`${TODAY} 08:10`);
+    updateDose(services.getDatabase(), getDose(services, `${TODAY} 08:00`).id, { snoozedUntil });
+
+    editMedicine(services, medicineId, buildMedicineInput({ doseAmount: 1 }));
+
+    expect(await listReminderTimes(services, TODAY)).toEqual(['08:00', '08:10']);
+  });
+
+  test('extending an end date that has passed creates no backlog', async () => {
+    const { services, medicineId } = await createPlan(`${TODAY} 05:00`, { endDate: TODAY });
+    await reopenAt(services, '2027-01-25 05:00');
+
+    editMedicine(services, medicineId, buildMedicineInput({ endDate: '2027-01-25' }));
+
+    expect(listAllDoses(services).map((dose) => dose.plannedDate)).toEqual([TODAY, '2027-01-25']);
+  });
+
+  test('turning reminders off cancels them and keeps the doses', async () => {
+    const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
+    editMedicine(services, medicineId, buildMedicineInput({ remindersOn: false }));
+    await waitUntilIdle(services);
+    expect([services.notifier.scheduled.length, listAllDoses(services).length]).toEqual([0, 15]);
+  });
+
+  test('a shorter follow-up that has already passed cancels the longer one', async () => {
+    const { services, medicineId } = await createPlan(`${TODAY} 05:00`, { followUpMinutes: 60 });
+    await reopenAt(services, `${TODAY} 08:20`);
+    editMedicine(services, medicineId, buildMedicineInput({ followUpMinutes: 10 }));
+    expect(await listReminderTimes(services, TODAY)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['pausing', pauseMedicine],
+  ['deleting', deleteMedicine],
+])('%s', (_, stopMedicine) => {
+  test('removes future pending doses and keeps the past ones', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['08:00', '20:00'], ['08:00']);
+    stopMedicine(services, medicineId);
+    expect(listAllDoses(services).map((dose) => dose.state)).toEqual(['taken']);
+  });
+
+  test('cancels every notification, snoozes included', async () => {
+    const { services, medicineId } = await createPlanAt('08:01', ['08:00', '20:00']);
+    await respondToLatest(services, 'snooze');
+
+    stopMedicine(services, medicineId);
+    await waitUntilIdle(services);
+
+    expect(services.notifier.scheduled).toEqual([]);
+  });
+
+  test('dismisses a delivered notification', async () => {
+    const { services, medicineId } = await createPlanAt('08:01', ['08:00']);
+    stopMedicine(services, medicineId);
+    await waitUntilIdle(services);
+    expect(services.notifier.tray.size).toBe(0);
+  });
+
+  test('generates nothing afterwards', async () => {
+    const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
+    stopMedicine(services, medicineId);
+    await reopenAt(services, '2027-03-01 07:00');
+    expect(listAllDoses(services)).toEqual([]);
+  });
+});
+
+test('a deleted medicine leaves the list', async () => {
+  const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
+  deleteMedicine(services, medicineId);
+  expect(loadMedicines(services)).toEqual([]);
+});
+
+describe('resuming', () => {
+  test('generates from now, with no backlog', async () => {
+    const { services, medicineId } = await createPlanAt('07:00', ['08:00', '20:00']);
+    pauseMedicine(services, medicineId);
+    await reopenAt(services, '2027-03-01 12:00');
+
+    resumeMedicine(services, medicineId);
+
+    expect(listAllDoses(services)[0]).toMatchObject({
+      plannedDate: '2027-03-01',
+      plannedTime: '20:00',
+    });
+  });
+
+  test('on the day of the pause stays within the daily total', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['08:00'], ['08:00']);
+    pauseMedicine(services, medicineId);
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['20:00'] }));
+
+    resumeMedicine(services, medicineId);
+
+    expect(describeDoses(services, TODAY)).toEqual(['08:00 taken']);
+  });
+
+  test('records the span of the pause', async () => {
+    const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
+    pauseMedicine(services, medicineId);
+    await reopenAt(services, '2027-01-24 12:00');
+    resumeMedicine(services, medicineId);
+
+    expect(services.getDatabase().select().from(medicinePauses).all()).toMatchObject([
+      { startedAt: parseDateTime(`${TODAY} 07:00`), endedAt: parseDateTime('2027-01-24 12:00') },
+    ]);
+  });
+});
