@@ -10,27 +10,17 @@ import {
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationHandler,
-  type NotificationPermissionsStatus,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { canScheduleExactAlarms } from 'react-native-permissions';
 
-import type { NotificationPermission, Notifier, NotifierStatus } from '../notifier';
+import type { Notifier, NotifierStatus } from '../notifier';
 import { createNotificationRequest } from './notification-request';
 import { subscribeToResponses } from './notification-responses';
 import { createCategoryAndChannels, getChannelId } from './notification-setup';
 
-/** Android 13+ reports `denied` before the first prompt, so `canAskAgain` tells the two apart. */
-function toPermission({
-  status,
-  canAskAgain,
-}: NotificationPermissionsStatus): NotificationPermission {
-  if (status === 'granted') return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
 async function readStatus(sound: boolean): Promise<NotifierStatus> {
-  const permission = toPermission(await getPermissionsAsync());
+  const { status: permission } = await getPermissionsAsync();
   if (Platform.OS === 'ios') return { permission, canScheduleExactly: true };
   const channel = await getNotificationChannelAsync(getChannelId(sound));
   return {
@@ -74,8 +64,10 @@ export function createNotifier(): Notifier {
     getStatus: readStatus,
     async requestPermission() {
       await ensureSetup();
-      const status = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-      return status.status === 'granted' ? 'granted' : 'denied';
+      const { status } = await requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return status;
     },
     onAction: subscribeToResponses,
   };
