@@ -9,12 +9,15 @@ import { listenOnLoopback } from '../server/loopback';
 import { printPdf } from '../server/print-pdf';
 import { createStaticServer } from '../server/static-server';
 import { AppPage } from './app-page';
-import { PHONE_SIZES, type PhoneSize } from './phone-sizes';
+import { PHONE_SIZES, type PhoneSize } from '../preview/phone-sizes';
 
 const ACTION_TIMEOUT_MS = 15_000;
 
-/** The moment that the mock-ups show. */
-const DEFAULT_NOW = '2027-01-21T13:12';
+const DEFAULT_LAUNCH_OPTIONS: LaunchOptions = {
+  scenario: 'first-launch',
+  now: '2027-01-21T13:12',
+  autosave: false,
+};
 
 export interface AppOptions extends LaunchOptions {
   /** The route, with any parameters of its own. The default is `/`. */
@@ -28,8 +31,9 @@ export interface AppOptions extends LaunchOptions {
 export interface Harness {
   browser: Browser;
   origin: string;
-  /** Runs `use` on the app in a new browser profile. A console error or warning rejects. */
-  runApp<Result>(options: AppOptions, use: (app: AppPage) => Promise<Result>): Promise<Result>;
+  getLaunchUrl(options: AppOptions): string;
+  /** Calls `run` on the app in a new browser profile. A console error or warning rejects. */
+  runApp<Result>(options: AppOptions, run: (app: AppPage) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -59,20 +63,21 @@ export async function startHarness(): Promise<Harness> {
   const server = createStaticServer(buildPreview());
   const browser = await launchChromium();
   const origin = await listenOnLoopback(server);
+
+  function getLaunchUrl(options: AppOptions): string {
+    const url = new URL(options.path ?? '/', origin);
+    return addLaunchOptions(url, { ...DEFAULT_LAUNCH_OPTIONS, ...options }).href;
+  }
+
   return {
     browser,
     origin,
-    async runApp(options, use) {
-      const url = addLaunchOptions(new URL(options.path ?? '/', origin), {
-        autosave: false,
-        now: DEFAULT_NOW,
-        scenario: 'first-launch',
-        ...options,
-      });
+    getLaunchUrl,
+    async runApp(options, run) {
       const app = new AppPage(await openPhonePage(browser, options));
       try {
-        await app.launch(url.href);
-        const result = await use(app);
+        await app.launch(getLaunchUrl(options));
+        const result = await run(app);
         app.assertNoConsoleProblems();
         return result;
       } finally {

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { isLocalDate, isLocalTime, toInstant } from '@/models/local-date';
+import { isLocalDate, isLocalTime, toInstant, toLocalDate, toLocalTime } from '@/models/local-date';
 
 import { SCENARIO_NAMES } from '../scenarios/seed-scenario';
 
-export const FAILURE_NAMES = ['open', 'read', 'write', 'scheduling', 'print', 'printHang'] as const;
+const FAILURE_NAMES = ['open', 'read', 'write', 'scheduling', 'print', 'printHang'] as const;
 export type FailureName = (typeof FAILURE_NAMES)[number];
 
 /** Parses `YYYY-MM-DDTHH:mm` in the current time zone. */
@@ -12,6 +12,10 @@ export function parseDateTime(dateTime: string): number {
   const [date, time] = [dateTime.slice(0, 10), dateTime.slice(11)];
   if (isLocalDate(date) && isLocalTime(time)) return toInstant(date, time);
   throw new Error(`Expected a date and time as YYYY-MM-DDTHH:mm, received "${dateTime}".`);
+}
+
+export function formatDateTime(instant: number): string {
+  return `${toLocalDate(instant)}T${toLocalTime(instant)}`;
 }
 
 const booleanSchema = z.enum(['true', 'false']).transform((text) => text === 'true');

@@ -63,9 +63,11 @@ export function createSnapshotSaver(
 }
 
 /** Saves shortly after each write, sync and return to the foreground. */
-export function startAutosave({ platform, services, saveSnapshot }: PreviewHandle): void {
+export function startAutosave(preview: PreviewHandle): void {
+  const { platform, services, saveSnapshot, isFailing } = preview;
   let timeoutId: number | undefined;
   function scheduleSave(): void {
+    if (isFailing('open')) return;
     window.clearTimeout(timeoutId);
     timeoutId = window.setTimeout(() => void saveSnapshot(), AUTOSAVE_DELAY_MS);
   }

@@ -17,9 +17,11 @@ const SOURCE_PATHS = [
   'app.json',
   'index.tsx',
   'metro.config.js',
+  'panel',
   'preview',
   'public',
   'scenarios',
+  'server/expo-cli.ts',
   'stand-ins',
 ];
 

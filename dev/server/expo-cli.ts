@@ -8,6 +8,8 @@ export const EXPO_ENVIRONMENT = {
   ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // One bundle, as on a phone: a dynamic import must not make a request.
+  EXPO_NO_BUNDLE_SPLITTING: '1',
   EXPO_NO_METRO_LAZY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };

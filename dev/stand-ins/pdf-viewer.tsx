@@ -1,7 +1,4 @@
-// Bundling the worker makes PDF.js parse in the page, without a request for a worker script.
-import 'pdfjs-dist/build/pdf.worker.mjs';
-
-import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist';
+import type { PDFPageProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useState, type ReactElement, type UIEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +12,9 @@ import { PdfPage } from './pdf-page';
 const ZOOMED_SCALE = 2.5;
 
 async function loadPages(files: FileStore, uri: string): Promise<PDFPageProxy[]> {
+  // Evaluating the worker module here makes PDF.js parse in the page, without a worker script.
+  await import('pdfjs-dist/build/pdf.worker.mjs');
+  const { getDocument, VerbosityLevel } = await import('pdfjs-dist');
   const data = await files.readBytes(uri);
   const document = await getDocument({ data, verbosity: VerbosityLevel.ERRORS }).promise;
   return Promise.all(
