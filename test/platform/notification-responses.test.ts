@@ -6,11 +6,9 @@ import { logger } from '@/platform/expo/logger';
 import { subscribeToResponses } from '@/platform/expo/notification-responses';
 import { createNotifier } from '@/platform/expo/notifier';
 import { createServices } from '@/services/create-services';
-import { addMedicine } from '@/services/medicines';
-import { loadDayDoses } from '@/services/today';
 
-import { buildMedicineInput } from '../support/medicine-builders';
-import { createTestServices, setClock } from '../support/test-services';
+import { createPlan, getDose } from '../support/schedule-driver';
+import { setClock } from '../support/test-services';
 import { setPhoneSettings } from './support/localization-mock';
 import { notificationsMock as expo } from './support/notifications-mock';
 import { flushPromises, setPlatform } from './support/phone-state';
@@ -122,17 +120,18 @@ describe('only on android', () => {
   });
 
   test('the task of a terminated app marks the dose and cancels its follow-up before it ends', async () => {
-    const previousProcess = await createTestServices('2027-01-21 07:00');
-    addMedicine(previousProcess, buildMedicineInput({ followUpMinutes: 15 }));
+    const { services: previousProcess } = await createPlan('2027-01-21 07:00', {
+      followUpMinutes: 15,
+    });
     await setClock(previousProcess, '2027-01-21 08:05');
-    const doseId = loadDayDoses(previousProcess, '2027-01-21')[0]?.id;
+    const doseId = getDose(previousProcess, '2027-01-21 08:00').id;
     const followUpId = `dose:${doseId}:followUp`;
     expo.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: followUpId }]);
     const services = createServices({ ...previousProcess, notifier: createNotifier() });
 
     await runTask(buildResponse('taken', { identifier: `dose:${doseId}:due` }));
 
-    expect(loadDayDoses(services, '2027-01-21')[0]?.state).toBe('taken');
+    expect(getDose(services, '2027-01-21 08:00').state).toBe('taken');
     expect(expo.cancelScheduledNotificationAsync).toHaveBeenCalledWith(followUpId);
   });
 });
