@@ -38,14 +38,11 @@ function readDoseAmount(draft: NumericDraft, context: z.RefinementCtx): number {
   return input.value;
 }
 
-export const doseTimesSchema = z
-  .array(z.string())
-  .min(1, 'Add at least one time.')
-  .max(MAX_TIMES_PER_DAY, `Use at most ${MAX_TIMES_PER_DAY} times a day.`)
-  .refine(
-    (times) => new Set(times).size === times.length,
-    'The same time is listed twice. Change or remove one.',
-  );
+const DUPLICATE_TIME_MESSAGE = 'The same time is listed twice. Change or remove one.';
+
+export function getDuplicateTimeError(times: string[]): string | undefined {
+  return new Set(times).size < times.length ? DUPLICATE_TIME_MESSAGE : undefined;
+}
 
 export const medicineFormSchema = z
   .object({
@@ -56,7 +53,11 @@ export const medicineFormSchema = z
       .max(MAX_MEDICINE_NAME_LENGTH, `Use at most ${MAX_MEDICINE_NAME_LENGTH} characters.`),
     doseAmount: numericDraftSchema.transform(readDoseAmount),
     doseUnit: z.enum(DOSE_UNITS),
-    times: doseTimesSchema,
+    times: z
+      .array(z.string())
+      .min(1, 'Add at least one time.')
+      .max(MAX_TIMES_PER_DAY)
+      .refine((times) => !getDuplicateTimeError(times), DUPLICATE_TIME_MESSAGE),
     isEveryDay: z.boolean(),
     weekdays: z.array(z.number()),
     startDate: z.string(),

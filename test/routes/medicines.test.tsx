@@ -112,6 +112,19 @@ describe('adding a medicine', () => {
     expect(loadMedicines(services)).toEqual([]);
   });
 
+  test('all messages appear together', async () => {
+    await openNewMedicine();
+    await typeText('Name', '');
+    await addTime('08:00');
+    await pressControl('radio', 'Selected days');
+
+    await pressButton('Save medicine');
+
+    expect(screen.getByText('Enter the medicine’s name.')).toBeOnTheScreen();
+    expect(screen.getByText(/listed twice/)).toBeOnTheScreen();
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
   test('a message goes away when another field resolves it', async () => {
     await openNewMedicine();
     await pressControl('radio', 'Selected days');

@@ -250,7 +250,7 @@ describe('past days', () => {
       url: '/day/2027-01-15',
     });
     await pressButton('Next day');
-    await pressButton('I took the 2 missed doses');
+    await pressButton('Mark 2 doses as taken');
     expect(describeDoses(services, '2027-01-16')).toEqual(['08:00 taken', '20:00 taken']);
   });
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '@/ui/tokens/layout';
@@ -17,13 +17,19 @@ export const { screenContent: SCREEN_CONTENT_STYLE } = StyleSheet.create({
 export interface ScreenBodyProps {
   /** Pass false when the content scrolls itself. It then gets no padding either. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ScreenBody({ isScrollable = true, children }: ScreenBodyProps): ReactElement {
+export function ScreenBody({
+  isScrollable = true,
+  scrollRef,
+  children,
+}: ScreenBodyProps): ReactElement {
   if (!isScrollable) return <View style={styles.body}>{children}</View>;
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       style={styles.body}
       contentContainerStyle={SCREEN_CONTENT_STYLE}

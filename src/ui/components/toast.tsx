@@ -18,6 +18,11 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+/** Ends a list of buttons, so that its last one can be scrolled out from under a toast. */
+export function ToastSpacer(): ReactElement {
+  return <View style={useStyles().spacer} />;
+}
+
 export function Toast({ message, isError = false, action }: ToastContent): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -52,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.panel,
     backgroundColor: colors.text,
   },
+  spacer: { height: MIN_TARGET_SIZE },
   error: { backgroundColor: colors.error },
   message: { flex: 1, marginVertical: 14 },
   action: {

@@ -37,8 +37,8 @@ function DayContent(day: DayDoses): ReactElement {
         <Button
           label={
             unmarkedDoses.length === 1
-              ? 'I took the missed dose'
-              : `I took the ${unmarkedDoses.length} missed doses`
+              ? 'Mark the dose as taken'
+              : `Mark ${unmarkedDoses.length} doses as taken`
           }
           variant="tonal"
           onPress={() => actions.setState(unmarkedDoses, 'taken')}

@@ -11,6 +11,7 @@ import { formatDoseAmount } from '@/models/medicine';
 import { useNativeComponents } from '@/providers/services-context';
 import { AppText } from '@/ui/components/app-text';
 import { Badge } from '@/ui/components/badge';
+import { Banner } from '@/ui/components/banner';
 import { FieldError } from '@/ui/components/field';
 import { ListGroup } from '@/ui/components/list-group';
 import { ListRow } from '@/ui/components/list-row';
@@ -86,7 +87,7 @@ export function DoseSheet({
 
   return (
     <Sheet title={dose.medicineName} header={header} onClose={onClose}>
-      {notes ? <AppText color="textMuted">{notes}</AppText> : null}
+      {notes ? <Banner icon="info" tint="neutral" message={notes} /> : null}
       {errorMessage ? <FieldError message={errorMessage} /> : null}
       <ListGroup>
         <ListRow

@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Editor } from '@/hooks/use-editor';
 import type { MedicineInput } from '@/models/medicine';
 import {
-  doseTimesSchema,
+  getDuplicateTimeError,
   medicineFormSchema,
   type MedicineFormValues,
 } from '@/models/medicine-form';
@@ -88,11 +88,11 @@ export function MedicineForm(props: Props): ReactElement {
           />
         )}
       </form.Field>
-      <form.Field name="times" validators={{ onChange: doseTimesSchema }}>
+      <form.Field name="times">
         {(field) => (
           <DoseTimesField
             times={field.state.value}
-            error={getFieldError(field)}
+            error={getFieldError(field) ?? getDuplicateTimeError(field.state.value)}
             onChange={field.handleChange}
           />
         )}

@@ -10,7 +10,7 @@ const DESCRIPTIONS = {
   tick: { title: 'Your plan has ended', message: 'Every medicine has reached its end date.' },
   pause: {
     title: 'All medicines are paused',
-    message: 'No doses or reminders until you resume one.',
+    message: 'Doses and reminders return when you resume a medicine.',
   },
   leaf: { title: 'Nothing due today', message: 'Your plan has no doses for this day.' },
 };

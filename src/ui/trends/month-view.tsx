@@ -19,9 +19,11 @@ interface Props {
   trends: Trends;
   today: LocalDate;
   pager: ReactNode;
+  /** Called with the offset of a tapped day's list within the screen's content. */
+  onDayListShown: (offsetY: number) => void;
 }
 
-export function MonthView({ trends, today, pager }: Props): ReactElement {
+export function MonthView({ trends, today, pager, onDayListShown }: Props): ReactElement {
   const formatter = useFormatter();
   const [tappedDate, setTappedDate] = useState<LocalDate | null>(null);
   const range = getPeriodRange(trends.period);
@@ -56,7 +58,13 @@ export function MonthView({ trends, today, pager }: Props): ReactElement {
       />
       {selectedDate !== null && (
         <>
-          <AppText role="heading" variant="headline" style={styles.dayHeading}>
+          <AppText
+            key={selectedDate}
+            role="heading"
+            variant="headline"
+            onLayout={({ nativeEvent }) => onDayListShown(nativeEvent.layout.y)}
+            style={styles.dayHeading}
+          >
             {formatter.formatWeekdayDate(selectedDate)}
           </AppText>
           <DayDetail date={selectedDate} />

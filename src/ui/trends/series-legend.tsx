@@ -30,7 +30,7 @@ export function SeriesLegend({ series }: { series: CountSeries[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  legend: { flexGrow: 1, flexShrink: 1, minWidth: 120, gap: SPACING.xs },
+  legend: { flexGrow: 1, flexBasis: 140, gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   label: { flexGrow: 1, flexShrink: 1 },

@@ -7,11 +7,13 @@ import type { LocalDate } from '@/models/local-date';
 import type { TodayOverview } from '@/models/today-overview';
 import { useServices } from '@/providers/services-context';
 import { publishChange } from '@/services/changes';
+import { UpcomingCheckups } from '@/ui/checkups/upcoming-checkups';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
 import { ErrorState } from '@/ui/components/error-state';
 import { IconButton } from '@/ui/components/icon-button';
 import { TabScreen } from '@/ui/components/tab-screen';
+import { ToastSpacer } from '@/ui/components/toast';
 import { DoseList } from '@/ui/doses/dose-list';
 import { NoPlanState } from '@/ui/medicines/no-plan-state';
 import { CalendarSheet } from '@/ui/today/calendar-sheet';
@@ -88,6 +90,8 @@ export default function TodayRoute(): ReactElement {
           onRetry={() => publishChange(services, 'schedule')}
         />
       )}
+      <UpcomingCheckups />
+      {overview?.doses.length ? <ToastSpacer /> : null}
       {isCalendarOpen && (
         <CalendarSheet
           today={today}

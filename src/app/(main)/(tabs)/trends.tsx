@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { useDataQuery } from '@/hooks/use-data-query';
 import { useDoseDate, useFormatter } from '@/hooks/use-session';
@@ -21,13 +22,17 @@ const SCALE_OPTIONS: Option<TrendScale>[] = [
   { value: 'year', label: 'Year' },
 ];
 
+/** The share of the window that stays above a tapped day's list, so that the calendar shows too. */
+const DAY_LIST_TOP_FRACTION = 0.43;
+
 interface ContentProps {
   trends: Trends;
   today: LocalDate;
   onShift: (offset: number) => void;
+  onDayListShown: (offsetY: number) => void;
 }
 
-function TrendsContent({ trends, today, onShift }: ContentProps): ReactElement {
+function TrendsContent({ trends, today, onShift, onDayListShown }: ContentProps): ReactElement {
   const formatter = useFormatter();
   const { scale, date } = trends.period;
   const range = getPeriodRange(trends.period);
@@ -43,7 +48,7 @@ function TrendsContent({ trends, today, onShift }: ContentProps): ReactElement {
   return (
     <>
       {scale === 'month' ? (
-        <MonthView trends={trends} today={today} pager={pager} />
+        <MonthView trends={trends} today={today} pager={pager} onDayListShown={onDayListShown} />
       ) : (
         <YearView trends={trends} pager={pager} />
       )}
@@ -54,6 +59,8 @@ function TrendsContent({ trends, today, onShift }: ContentProps): ReactElement {
 
 export default function TrendsRoute(): ReactElement {
   const today = useDoseDate();
+  const { height } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
   const [scale, setScale] = useState<TrendScale>('month');
   /** Null follows the current day, so that the view rolls over with it. */
   const [pagedDate, setPagedDate] = useState<LocalDate | null>(null);
@@ -67,15 +74,24 @@ export default function TrendsRoute(): ReactElement {
     setPagedDate(date === today ? null : date);
   }
 
+  function scrollToDayList(offsetY: number): void {
+    scrollRef.current?.scrollTo({ y: Math.max(0, offsetY - height * DAY_LIST_TOP_FRACTION) });
+  }
+
   const toolbar = query.data !== null && (
     <SegmentedControl label="Period" options={SCALE_OPTIONS} value={scale} onChange={setScale} />
   );
   return (
-    <TabScreen title="Trends" toolbar={toolbar}>
+    <TabScreen title="Trends" toolbar={toolbar} scrollRef={scrollRef}>
       <QueryView query={query} errorTitle="Your trends could not be loaded">
         {(trends) =>
           trends ? (
-            <TrendsContent trends={trends} today={today} onShift={shiftShownPeriod} />
+            <TrendsContent
+              trends={trends}
+              today={today}
+              onShift={shiftShownPeriod}
+              onDayListShown={scrollToDayList}
+            />
           ) : (
             <EmptyState
               illustration={<TrendsIllustration />}
