@@ -36,7 +36,7 @@ export const shots: Shot[] = [
   {
     name: 'checkups-on-today',
     ...LIST,
-    now: '2027-01-21T07:30',
+    isFullHeight: true,
     steps: async (app) => {
       await addLongCheckup(app);
       await app.pressControl('tab', 'Today');
