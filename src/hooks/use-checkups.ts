@@ -28,7 +28,7 @@ export function useMarkCheckupDone(): MarkDone {
     const nextId = completeCheckup(services, id, completion, edits);
     services.device.playHaptic();
     showToast({
-      message: nextId === null ? 'Marked done' : 'Marked done, next one planned',
+      message: nextId === null ? 'Marked done' : 'Done, next planned',
       action: {
         label: 'Undo',
         onPress: () => void runWrite(() => undoCompletion(services, id, nextId)),

@@ -55,6 +55,6 @@ export function CheckupCard({ checkup, onOpen, onMarkDone }: Props): ReactElemen
 const useStyles = createStylesHook((colors) => ({
   overdue: { borderWidth: 1, borderColor: colors.missed, padding: SPACING.lg - 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.sm },
-  details: { flexGrow: 1, flexBasis: 130 },
+  details: { flexGrow: 1, flexBasis: 150 },
   button: { marginLeft: 'auto' },
 }));

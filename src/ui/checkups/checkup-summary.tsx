@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import { getCheckupState, type Checkup, type CheckupState } from '@/models/checkup';
 import { formatCheckupStatus } from '@/models/checkup-text';
@@ -39,9 +40,9 @@ export function CheckupSummary({
   const today = useCalendarDate();
   const tint = TINTS_BY_STATE[getCheckupState(checkup, today)];
   const status = formatCheckupStatus(checkup, today, formatter);
-  const label = `${checkup.title}, ${status}`;
+  const isStacked = useIsLayoutNarrow() && !isCompact;
   const content = (
-    <>
+    <View style={[styles.content, isStacked ? styles.stacked : styles.row]}>
       <DateTile date={checkup.doneDate ?? checkup.dueDate} tint={tint} isCompact={isCompact} />
       <View style={styles.texts}>
         <AppText
@@ -55,11 +56,11 @@ export function CheckupSummary({
         </AppText>
         {children}
       </View>
-    </>
+    </View>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={`${checkup.title}, ${status}`} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="forward" size={18} color="textMuted" />
     </Touchable>
@@ -68,5 +69,7 @@ export function CheckupSummary({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  content: { flex: 1 },
+  stacked: { gap: SPACING.sm },
+  texts: { flexShrink: 1 },
 });

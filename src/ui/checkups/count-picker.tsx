@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
 import { AppText } from '@/ui/components/app-text';
-import { ChipChoice } from '@/ui/components/chip';
 import { IconButton } from '@/ui/components/icon-button';
+import { SegmentedControl } from '@/ui/components/segmented-control';
 import { SPACING } from '@/ui/tokens/layout';
 
 interface Props {
@@ -45,7 +45,7 @@ export function CountPicker(props: Props): ReactElement {
           onPress={() => onChange(value + 1)}
         />
       </View>
-      <ChipChoice
+      <SegmentedControl
         label={label}
         options={presets.map((preset) => ({
           value: preset,
