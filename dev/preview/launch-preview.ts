@@ -5,11 +5,8 @@ import type { Services } from '@/services/services';
 
 import { AMERICAN_LOCALE } from '../../test/fakes/fake-device';
 import { seedScenario } from '../scenarios/seed-scenario';
-import {
-  createBrowserPlatform,
-  getSampleImage,
-  type BrowserPlatform,
-} from '../stand-ins/browser-platform';
+import { createBrowserPlatform, type BrowserPlatform } from '../stand-ins/browser-platform';
+import { getSampleImage } from '../stand-ins/browser-sample-images';
 import { PreviewClock } from '../stand-ins/preview-clock';
 import { applyTextScale } from '../stand-ins/text-scale';
 import { parseDateTime, parseLaunchOptions, type LaunchOptions } from './launch-options';

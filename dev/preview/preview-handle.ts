@@ -4,7 +4,8 @@ import type { Services } from '@/services/services';
 import type { SampleImageKind } from '../scenarios/scenario';
 import { createSamplePdf } from '../scenarios/sample-pdf';
 import { decodeBase64 } from '../stand-ins/base64';
-import { getSampleImage, type BrowserPlatform } from '../stand-ins/browser-platform';
+import type { BrowserPlatform } from '../stand-ins/browser-platform';
+import { getSampleImage } from '../stand-ins/browser-sample-images';
 import { parseDateTime, type FailureName } from './launch-options';
 import { createSnapshotSaver } from './snapshot';
 

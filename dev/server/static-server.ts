@@ -16,6 +16,8 @@ export function createStaticServer(directory: string): Server {
     const isFile = statSync(requestedPath, { throwIfNoEntry: false })?.isFile();
     const path = isFile ? requestedPath : join(directory, 'index.html');
     response.setHeader('Content-Type', CONTENT_TYPES[extname(path)] ?? 'application/octet-stream');
+    // Built files have a content hash in their name.
+    if (isFile) response.setHeader('Cache-Control', 'max-age=3600, immutable');
     createReadStream(path).pipe(response);
   });
 }

@@ -11,7 +11,7 @@ import { webCrypto } from '../../test/fakes/web-crypto';
 import { BrowserFileStore } from './browser-file-store';
 import { BrowserMediaPicker } from './browser-media-picker';
 import { BrowserPrinter } from './browser-printer';
-import { createCanvasImageProcessor, createCanvasImageSource } from './canvas-images';
+import { createCanvasImageProcessor } from './canvas-images';
 import { DownloadSharer } from './download-sharer';
 import { encodeCanvasJpeg } from './encode-canvas-jpeg';
 import type { PreviewClock } from './preview-clock';
@@ -44,8 +44,6 @@ export interface BrowserPlatform extends Platform {
   sharer: DownloadSharer;
   sqlite: SqlJsDriver;
 }
-
-export const getSampleImage = createCanvasImageSource(encodeCanvasJpeg);
 
 export function createBrowserPlatform(
   sqlJs: SqlJsStatic,
