@@ -127,11 +127,11 @@ describe('only on android', () => {
     const doseId = getDose(previousProcess, '2027-01-21 08:00').id;
     const followUpId = `dose:${doseId}:followUp`;
     expo.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: followUpId }]);
-    const services = createServices({ ...previousProcess, notifier: createNotifier() });
+    createServices({ ...previousProcess, notifier: createNotifier() });
 
     await runTask(buildResponse('taken', { identifier: `dose:${doseId}:due` }));
 
-    expect(getDose(services, '2027-01-21 08:00').state).toBe('taken');
+    expect(getDose(previousProcess, '2027-01-21 08:00').state).toBe('taken');
     expect(expo.cancelScheduledNotificationAsync).toHaveBeenCalledWith(followUpId);
   });
 });
