@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { createTextSchema } from './entry-fields';
 import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
 
@@ -7,7 +10,9 @@ export type AttachmentMimeType = (typeof ATTACHMENT_MIME_TYPES)[number];
 export const ATTACHMENT_OWNER_TYPES = ['lab', 'imaging', 'none'] as const;
 export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
 
-export const MAX_CAPTION_LENGTH = 200;
+const MAX_CAPTION_LENGTH = 200;
+
+export const captionFormSchema = z.object({ caption: createTextSchema(MAX_CAPTION_LENGTH) });
 
 export interface Attachment {
   id: string;

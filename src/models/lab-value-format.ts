@@ -87,3 +87,13 @@ export function formatFlaggedValue(
     .filter(Boolean)
     .join(' ');
 }
+
+/** `Below detection` for a value such as `<20`, else `Range 7–40`, else null. */
+export function formatValueNote(
+  labValue: ValueFields & RangeFields,
+  formatter: Formatter,
+): string | null {
+  if (labValue.belowDetection && hasNumericText(labValue)) return BELOW_DETECTION_LABEL;
+  const rangeText = formatReferenceRange(labValue, formatter);
+  return rangeText && `Range ${rangeText}`;
+}

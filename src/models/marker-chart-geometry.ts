@@ -163,3 +163,17 @@ export function createMarkerChartGeometry(
     ),
   };
 }
+
+/** A touch selects by date first; height mostly separates points that share a date. */
+const VERTICAL_DISTANCE_WEIGHT = 0.1;
+
+export function findNearestPoint(
+  points: readonly ChartPoint[],
+  x: number,
+  y: number,
+): ChartPoint | undefined {
+  const distances = points.map((point) =>
+    Math.hypot(point.x - x, (point.y - y) * VERTICAL_DISTANCE_WEIGHT),
+  );
+  return points[distances.indexOf(Math.min(...distances))];
+}

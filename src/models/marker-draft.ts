@@ -89,3 +89,9 @@ export function setDraftRange(
 ): MarkerDraft {
   return { ...draft, ...limits, isUnitFixed: true, isRangeFixed: true };
 }
+
+/** Turning the toggle off also clears text such as `<20`, if that is what had turned it on. */
+export function setDraftBelowDetection(draft: MarkerDraft, belowDetection: boolean): MarkerDraft {
+  const isSetByText = !belowDetection && !draft.belowDetection;
+  return { ...draft, belowDetection, value: isSetByText ? createTypedDraft('') : draft.value };
+}

@@ -81,6 +81,9 @@ export const MARKER_DEFINITIONS: Record<Marker, MarkerDefinition> = {
 /** Enough for any lab value, and few enough to drop the binary rounding error of a conversion. */
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
+/** In IU/mL or copies/mL. */
+const MAX_DETECTION_LIMIT = 10_000;
+
 export function getBaseUnit(marker: Marker): string {
   return MARKER_DEFINITIONS[marker].units[0].name;
 }
@@ -131,4 +134,10 @@ export function isWithinLimit(marker: Marker, value: number, unit: string): bool
 export function isValuePlausible(marker: Marker, value: number, unit: string): boolean {
   const [min, max] = findUnit(marker, unit)?.plausibleRange ?? [0, Infinity];
   return value >= min && value <= max;
+}
+
+/** False for a limit such as `<1.7E8`, which is far above any assay's and suggests a mistyped `>`. */
+export function isDetectionLimitPlausible(limit: number, unit: string): boolean {
+  const isLogarithm = findUnit('HBV_DNA', unit)?.conversion === 'log10';
+  return (isLogarithm ? 10 ** limit : limit) <= MAX_DETECTION_LIMIT;
 }

@@ -3,7 +3,14 @@ import type { Formatter } from './formatter';
 import type { LabValueInput, Marker } from './lab-result';
 import { formatLabValue, formatLabValueWithUnit, hasNumericText } from './lab-value-format';
 import type { MarkerDraft } from './marker-draft';
-import { getValueLimit, isValuePlausible, isWithinLimit, MARKER_DEFINITIONS } from './markers';
+import {
+  findUnit,
+  getValueLimit,
+  isDetectionLimitPlausible,
+  isValuePlausible,
+  isWithinLimit,
+  MARKER_DEFINITIONS,
+} from './markers';
 import { AMBIGUOUS_NUMBER_MESSAGE, getDraftEcho, resolveDraft } from './numeric-draft';
 import { parseNumericInput } from './numeric-input';
 
@@ -99,19 +106,20 @@ function resolveValue(marker: Marker, draft: MarkerDraft, formatter: Formatter):
   const enteredText =
     parseNumericInput(text).kind === 'value' ? text : `${comparator ?? ''}${value}`;
   // 0 log IU/mL is 1 IU/mL, which is a measurement.
-  const isZero = value === 0 && comparator === null && unit !== 'log IU/mL';
-  if (scale === 'log' && (comparator === '<' || isZero)) {
-    return createBelowDetectionValue({ ...undetected, comparator, enteredText }, formatter);
-  }
-
+  const isZero =
+    value === 0 && comparator === null && findUnit(marker, unit)?.conversion !== 'log10';
   const measurement = { marker, unit, value, belowDetection: false, comparator, enteredText };
-  const valueText = formatLabValueWithUnit(measurement, formatter);
+  const warning = `Check the number and unit of ${label}: ${formatLabValueWithUnit(measurement, formatter)}.`;
+  if (scale === 'log' && (comparator === '<' || isZero)) {
+    return {
+      ...createBelowDetectionValue({ ...undetected, comparator, enteredText }, formatter),
+      warning: isDetectionLimitPlausible(value, unit) ? undefined : warning,
+    };
+  }
   return {
     measurement,
     echo: getValueEcho(draft, measurement, formatter),
-    warning: isValuePlausible(marker, value, unit)
-      ? undefined
-      : `Check the number and unit of ${label}: ${valueText}.`,
+    warning: isValuePlausible(marker, value, unit) ? undefined : warning,
   };
 }
 

@@ -1,7 +1,107 @@
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 
+import { useDataQuery } from '@/hooks/use-data-query';
+import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
+import { loadDocuments } from '@/services/attachments';
+import { loadImagingExams } from '@/services/imaging-exams';
+import { loadLabOverview } from '@/services/lab-results';
+import { IconButton } from '@/ui/components/icon-button';
+import { QueryView } from '@/ui/components/query-view';
+import { SegmentedControl } from '@/ui/components/segmented-control';
 import { TabScreen } from '@/ui/components/tab-screen';
+import { AddDocumentSheet } from '@/ui/documents/add-document-sheet';
+import { DocumentGrid } from '@/ui/documents/document-grid';
+import { ImagingList } from '@/ui/imaging/imaging-list';
+import { LabOverviewList } from '@/ui/labs/lab-overview-list';
+
+interface SegmentProps {
+  onAdd: () => void;
+}
+
+function LabSegment({ onAdd }: SegmentProps): ReactElement {
+  const query = useDataQuery(['records', 'labOverview'], loadLabOverview);
+  return (
+    <QueryView query={query} errorTitle="Your lab results could not be loaded">
+      {(overview) => (
+        <LabOverviewList
+          overview={overview}
+          onAdd={onAdd}
+          onOpenMarker={(marker) => router.push(`/marker/${marker}`)}
+          onOpenResult={(id) => router.push(`/lab/${id}`)}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function ImagingSegment({ onAdd }: SegmentProps): ReactElement {
+  const query = useDataQuery(['records', 'imagingExams'], loadImagingExams);
+  return (
+    <QueryView query={query} errorTitle="Your imaging could not be loaded">
+      {(exams) => (
+        <ImagingList exams={exams} onAdd={onAdd} onOpen={(id) => router.push(`/imaging/${id}`)} />
+      )}
+    </QueryView>
+  );
+}
+
+function DocumentSegment({ onAdd }: SegmentProps): ReactElement {
+  const query = useDataQuery(['records', 'documents'], loadDocuments);
+  return (
+    <QueryView query={query} errorTitle="Your documents could not be loaded">
+      {(documents) => (
+        <DocumentGrid
+          documents={documents}
+          onAdd={onAdd}
+          onOpen={(id) => router.push(`/document/${id}`)}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+const SEGMENTS = [
+  { value: 'lab', label: 'Lab results', addLabel: 'Add lab result', Content: LabSegment },
+  { value: 'imaging', label: 'Imaging', addLabel: 'Add examination', Content: ImagingSegment },
+  { value: 'documents', label: 'Documents', addLabel: 'Add document', Content: DocumentSegment },
+] as const;
 
 export default function RecordsRoute(): ReactElement {
-  return <TabScreen title="Records">{null}</TabScreen>;
+  const params = useLocalSearchParams<{ segment?: string }>();
+  const [segmentName, setSegmentName] = useState(params.segment);
+  const [isAddingDocument, setIsAddingDocument] = useState(false);
+  const segment = SEGMENTS.find(({ value }) => value === segmentName) ?? SEGMENTS[0];
+  useInterruptedPick();
+
+  function addRecord(): void {
+    if (segment.value === 'documents') setIsAddingDocument(true);
+    else router.push(`/${segment.value}/new`);
+  }
+
+  return (
+    <TabScreen
+      title="Records"
+      isScrollable={false}
+      actions={
+        <IconButton icon="add" label={segment.addLabel} variant="raised" onPress={addRecord} />
+      }
+      toolbar={
+        <SegmentedControl<string>
+          label="Record type"
+          options={SEGMENTS}
+          value={segment.value}
+          onChange={setSegmentName}
+        />
+      }
+    >
+      <segment.Content onAdd={addRecord} />
+      {isAddingDocument && (
+        <AddDocumentSheet
+          getTarget={() => ({ kind: 'documents' })}
+          onClose={() => setIsAddingDocument(false)}
+        />
+      )}
+    </TabScreen>
+  );
 }

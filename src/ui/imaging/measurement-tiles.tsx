@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormatter } from '@/hooks/use-session';
+import type { ImagingExam } from '@/models/imaging-exam';
+import { MEASUREMENTS } from '@/models/imaging-form';
+import { AppText } from '@/ui/components/app-text';
+import { createStylesHook } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens/layout';
+
+/** Renders nothing for an exam without stiffness and CAP. */
+export function MeasurementTiles({ exam }: { exam: ImagingExam }): ReactElement | null {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const tiles = [
+    { ...MEASUREMENTS.stiffness, value: exam.stiffnessKpa },
+    { ...MEASUREMENTS.cap, value: exam.capDbm },
+  ].flatMap(({ label, unit, value }) => (value === null ? [] : [{ label, unit, value }]));
+  if (tiles.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {tiles.map(({ label, unit, value }) => (
+        <View key={label} accessible style={styles.tile}>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+          <AppText variant="title">
+            {formatter.formatNumber(value)}
+            <AppText variant="caption" color="textMuted">{` ${unit}`}</AppText>
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  tile: {
+    flex: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADII.field,
+    backgroundColor: colors.fill,
+  },
+}));
