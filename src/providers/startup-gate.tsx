@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { cleanUpAtLaunch } from '@/services/file-cleanup';
 import { FailureScreen } from '@/ui/components/failure-screen';
 import { FONT_ASSETS } from '@/ui/tokens/font-assets';
 
@@ -17,7 +18,10 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     services.initialize().then(
-      () => setStatus('ready'),
+      () => {
+        cleanUpAtLaunch(services);
+        setStatus('ready');
+      },
       (error: unknown) => {
         services.logger.logError('initialize', error);
         setStatus('failed');

@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Platform } from '@/platform/platform';
 import { openDatabase, type Database } from '@/storage/database';
 
+import { finishReplacement } from './data-replacement';
 import { handleNotificationResponse } from './notification-responses';
 import type { DataChange, OpenRequest, ReminderState, Services } from './services';
 import { loadSettings } from './settings';
@@ -31,6 +32,7 @@ export function createServices(platform: Platform): Services {
   async function loadStoredData(): Promise<void> {
     database ??= openDatabase(platform.sqlite.openDatabase());
     await loadSettings(services);
+    await finishReplacement(services);
   }
 
   const services: Services = {

@@ -56,6 +56,9 @@ export class SqlJsDriver implements SqliteDriver {
 
   openDatabase(): SqlConnection {
     if (this.isOpenFailing) throw new Error('Injected open failure.');
+    // As with a file, what a killed process left uncommitted is lost. The savepoint opens a
+    // transaction if there is none, so that the rollback cannot fail.
+    this.database.run('SAVEPOINT reopen; ROLLBACK');
     return createConnection(this.database, {
       beforeQuery: (sql) => {
         if (this.isReadFailing && /^select/i.test(sql)) throw new Error('Injected read failure.');
