@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+
+import type { ExportedBackup } from '@/models/backup-format';
+import { exportBackup, shareBackup } from '@/services/backup/export-backup';
+
+import { useJob, type Job } from './use-job';
+import { useWrite } from './use-write';
+
+const EXPORT_FAILURE_MESSAGE =
+  'The back-up could not be created. Your data is safe. If the phone’s storage is full, free some space and try again.';
+const SHARE_FAILURE_MESSAGE = 'The back-up could not be shared. Try again.';
+
+export interface BackupExport extends Omit<Job, 'start'> {
+  /** Null until an archive has been written. */
+  backup: ExportedBackup | null;
+  /** Writes the archive, then opens the share sheet. */
+  start(): Promise<void>;
+  share(backup: ExportedBackup): Promise<void>;
+}
+
+export function useBackupExport(): BackupExport {
+  const job = useJob(EXPORT_FAILURE_MESSAGE);
+  const runWrite = useWrite();
+  const [backup, setBackup] = useState<ExportedBackup | null>(null);
+  const isSharing = useRef(false);
+
+  async function share(exportedBackup: ExportedBackup): Promise<void> {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    await runWrite((services) => shareBackup(services, exportedBackup), SHARE_FAILURE_MESSAGE);
+    isSharing.current = false;
+  }
+
+  return {
+    ...job,
+    backup,
+    share,
+    async start() {
+      const exportedBackup = await job.start(exportBackup);
+      if (exportedBackup === null) return;
+      setBackup(exportedBackup);
+      await share(exportedBackup);
+    },
+  };
+}
