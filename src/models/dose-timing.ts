@@ -1,13 +1,26 @@
-import type { Dose } from './dose';
+import { isDoseTaken, type Dose } from './dose';
 import { getScheduledTime, ON_TIME_WINDOW_MS } from './dose-state';
 import type { Formatter } from './formatter';
-import { countDaysBetween, MINUTE_MS, toLocalDate, toLocalTime } from './local-date';
+import { countDaysBetween, HOUR_MS, MINUTE_MS, toLocalDate, toLocalTime } from './local-date';
 
 export type DoseUrgency = 'upcoming' | 'due' | 'overdue';
 
 export function getUrgency({ scheduledAt }: Dose, now: number): DoseUrgency {
   if (now < scheduledAt) return 'upcoming';
   return now <= scheduledAt + ON_TIME_WINDOW_MS ? 'due' : 'overdue';
+}
+
+/**
+ * Counts the leading doses that were marked as taken over an hour ago, in whole times of day. A
+ * dose marked just now is not among them, so a list that hides these never shifts under a tap.
+ */
+export function countSettledDoses(doses: Dose[], now: number): number {
+  const firstUnsettled = doses.find(
+    (dose) => !isDoseTaken(dose) || (dose.recordedAt ?? now) + HOUR_MS > now,
+  );
+  return firstUnsettled
+    ? doses.findIndex((dose) => dose.scheduledAt === firstUnsettled.scheduledAt)
+    : doses.length;
 }
 
 /** `Overdue`, `Due now`, `in 48 min`, `in 11 h 54 min`, `in 3 days` */

@@ -159,6 +159,19 @@ describe('the summary', () => {
     expect(screen.getByText('Yesterday 23:50 · Due now')).toBeOnTheScreen();
   });
 
+  test('a run of earlier taken doses is collapsed until it is tapped', async () => {
+    await renderPlan({
+      now: `${TODAY} 15:00`,
+      medicine: { times: ['08:00', '10:00', '12:00', '20:00'] },
+      history: ['taken', 'late', 'taken'],
+    });
+    expect(screen.queryByRole('button', { name: MORNING_ROW })).toBeNull();
+
+    await pressButton('3 earlier doses taken');
+
+    expect(screen.getByRole('button', { name: MORNING_ROW })).toBeOnTheScreen();
+  });
+
   test('a dose shows its medicine’s notes', async () => {
     await renderPlan({ now: `${TODAY} 07:00`, medicine: { notes: 'Fasting' } });
     expect(screen.getByText('0.5 mg · Fasting')).toBeOnTheScreen();

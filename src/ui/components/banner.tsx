@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useColors } from '@/ui/theme';
 import { TINTS, type Tint } from '@/ui/tokens/colors';
 import { RADII, SPACING } from '@/ui/tokens/layout';
@@ -20,10 +21,11 @@ export interface BannerProps {
 export function Banner({ message, icon, tint = 'caution', onPress }: BannerProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = TINTS[tint];
+  const isNarrow = useIsLayoutNarrow();
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon name={icon} size={22} color={foreground} />
+      {!isNarrow && <Icon name={icon} size={22} color={foreground} />}
       <AppText variant="label" color={foreground} style={styles.message}>
         {message}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import type { ColorName, Tint } from '@/ui/tokens/colors';
 import { SPACING } from '@/ui/tokens/layout';
 
@@ -19,7 +20,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   titleColor?: ColorName;
   icon?: IconName;
   tint?: Tint;
-  /** Replaces the icon tile. */
+  /** Replaces the icon tile. Both give way to the text when it is large. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Pass null for none. */
   trailing?: ReactNode;
@@ -38,9 +39,10 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const isPressable = touchableProps.onPress !== undefined;
+  const isNarrow = useIsLayoutNarrow();
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tint={tint} />)}
+      {!isNarrow && (leading ?? (icon && <IconTile icon={icon} tint={tint} />))}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText color={titleColor} weight={subtitle ? 'semibold' : 'regular'}>

@@ -12,6 +12,9 @@ import { Touchable } from './touchable';
 /** Clears both the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 76;
 
+/** A toast covers the screen, so it grows less than other text. It is also announced. */
+const MAX_TEXT_SCALE = 1.4;
+
 export interface ToastContent {
   message: string;
   isError?: boolean;
@@ -31,12 +34,17 @@ export function Toast({ message, isError = false, action }: ToastContent): React
       style={[styles.toast, isError && styles.error, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       {isError && <Icon name="error" color="canvas" />}
-      <AppText color="canvas" numberOfLines={isError ? undefined : 2} style={styles.message}>
+      <AppText
+        color="canvas"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        numberOfLines={isError ? undefined : 2}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
         <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText color="canvas" weight="bold">
+          <AppText color="canvas" maxFontSizeMultiplier={MAX_TEXT_SCALE} weight="bold">
             {action.label}
           </AppText>
         </Touchable>

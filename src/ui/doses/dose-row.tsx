@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter } from '@/hooks/use-session';
 import { DOSE_STATE_LABELS, type Dose } from '@/models/dose';
 import { getScheduledTime, getTakenTime } from '@/models/dose-state';
@@ -35,6 +36,7 @@ export const DoseRow = memo(function DoseRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
   const scheduledTime = formatter.formatTime(getScheduledTime(dose));
   const takenTime = getTakenTime(dose);
   const takenText = takenTime && formatter.formatTime(takenTime);
@@ -48,7 +50,7 @@ export const DoseRow = memo(function DoseRow({
 
   const summary = (
     <>
-      <MedicineGlyph unit={dose.doseUnit} />
+      {!isNarrow && <MedicineGlyph unit={dose.doseUnit} />}
       <View style={styles.texts}>
         <View style={styles.description}>
           <AppText variant="headline">{dose.medicineName}</AppText>

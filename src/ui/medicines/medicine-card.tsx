@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter } from '@/hooks/use-session';
 import type { Formatter } from '@/models/formatter';
 import type { LocalDate } from '@/models/local-date';
@@ -44,13 +45,14 @@ interface Props {
 
 export function MedicineCard({ medicine, today, onPress }: Props): ReactElement {
   const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
   const details = `${formatDoseAmount(medicine, formatter)} · ${formatSchedule(medicine, formatter)}`;
   const badges = listBadges(medicine, today, formatter);
   const spokenLabel = [medicine.name, details, ...badges.map(({ label }) => label)].join(', ');
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress}>
       <Card style={styles.card}>
-        <MedicineGlyph unit={medicine.doseUnit} />
+        {!isNarrow && <MedicineGlyph unit={medicine.doseUnit} />}
         <View style={styles.texts}>
           <AppText variant="headline">{medicine.name}</AppText>
           <AppText variant="caption" color="textMuted">

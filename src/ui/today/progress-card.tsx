@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter, useSession } from '@/hooks/use-session';
 import { formatCountdown, formatDoseTime } from '@/models/dose-timing';
 import type { TodayOverview } from '@/models/today-overview';
@@ -16,12 +17,13 @@ import { RADII, SPACING } from '@/ui/tokens/layout';
 export function ProgressCard({ overview }: { overview: TodayOverview }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
   const now = useSession((state) => state.now);
   const { today, weekCounts, nextDose, streakDayCount } = overview;
   const { taken, total } = getDayProgress(weekCounts.find(({ date }) => date === today));
 
   return (
-    <Card tint="primary" style={styles.card}>
+    <Card tint="primary" style={[styles.card, isNarrow && styles.stackedCard]}>
       <View
         accessible
         role="img"
@@ -40,8 +42,8 @@ export function ProgressCard({ overview }: { overview: TodayOverview }): ReactEl
           </AppText>
         </ProgressRing>
       </View>
-      <View style={styles.details}>
-        <View accessible>
+      <View style={[styles.details, isNarrow && styles.stackedDetails]}>
+        <View accessible style={styles.nextDose}>
           <AppText variant="caption" color="textMuted">
             Next dose
           </AppText>
@@ -67,7 +69,10 @@ export function ProgressCard({ overview }: { overview: TodayOverview }): ReactEl
 
 const useStyles = createStylesHook((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 18 },
-  details: { flex: 1, alignItems: 'flex-start', gap: 10 },
+  stackedCard: { flexDirection: 'column' },
+  stackedDetails: { alignSelf: 'stretch', flexBasis: 'auto' },
+  nextDose: { alignSelf: 'stretch' },
+  details: { flexGrow: 1, flexBasis: 0, alignItems: 'flex-start', gap: 10 },
   streak: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -14,11 +14,11 @@ import { ErrorState } from '@/ui/components/error-state';
 import { IconButton } from '@/ui/components/icon-button';
 import { TabScreen } from '@/ui/components/tab-screen';
 import { ToastSpacer } from '@/ui/components/toast';
-import { DoseList } from '@/ui/doses/dose-list';
 import { NoPlanState } from '@/ui/medicines/no-plan-state';
 import { CalendarSheet } from '@/ui/today/calendar-sheet';
 import { NoDosesState } from '@/ui/today/no-doses-state';
 import { ProgressCard } from '@/ui/today/progress-card';
+import { TodayDoses } from '@/ui/today/today-doses';
 import { WeekStrip } from '@/ui/today/week-strip';
 
 function openDay(date: LocalDate): void {
@@ -44,7 +44,7 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
       <ProgressCard overview={overview} />
       <WeekStrip days={weekCounts} today={today} onSelect={openDay} />
       {doses.length > 0 ? (
-        <DoseList date={today} doses={doses} medicines={medicines} />
+        <TodayDoses key={today} overview={overview} />
       ) : (
         <NoDosesState medicines={medicines} today={today} />
       )}
