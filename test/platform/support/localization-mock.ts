@@ -13,7 +13,7 @@ const BRITISH_SETTINGS: PhoneSettings = {
 
 let phoneSettings = BRITISH_SETTINGS;
 
-/** Replaces expo-localization in `jest.mock`. */
+/** @public Replaces expo-localization in `jest.mock` factories, which knip does not follow. */
 export const localizationMock = {
   getCalendars: () => [phoneSettings],
   getLocales: () => [phoneSettings],
