@@ -6,6 +6,7 @@ import { AppProviders } from '@/providers/app-providers';
 import { useServices } from '@/providers/services-context';
 import { ThemeProvider } from '@/providers/theme-provider';
 import { FailureScreen } from '@/ui/components/failure-screen';
+import { useColors } from '@/ui/theme';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { device, logger } = useServices();
@@ -21,9 +22,16 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
 }
 
 function RootStack(): ReactElement {
+  const colors = useColors();
   const { disclaimerAccepted } = useSettings();
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: 'fade',
+        contentStyle: { backgroundColor: colors.canvas },
+      }}
+    >
       <Stack.Protected guard={disclaimerAccepted}>
         <Stack.Screen name="(main)" />
       </Stack.Protected>

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getUserMessage } from '@/models/user-error';
 import { useServices } from '@/providers/services-context';
@@ -64,6 +65,7 @@ export function useDiscardGuard(editor: Editor, isDirty: boolean): DiscardGuard 
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data }) => {
+    Keyboard.dismiss();
     if (editor.isCommitted()) navigation.dispatch(data.action);
     else setBlockedAction(data.action);
   });

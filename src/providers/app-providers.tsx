@@ -10,7 +10,7 @@ import { ToastProvider } from './toast-provider';
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      <KeyboardProvider preload={false}>
         <ThemeProvider>
           <StartupGate>
             <SessionProvider>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useColors } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens/layout';
@@ -22,6 +22,8 @@ export function TextBox({ isInvalid, style, onFocus, onBlur, ...inputProps }: Pr
       maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      // On iOS this colours the cursor; on Android it would also fill the selection opaquely.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       onFocus={(event) => {
         setIsFocused(true);
         onFocus?.(event);
