@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import type { Comparator } from './lab-result';
 import type { LocalDate } from './local-date';
 import { AMBIGUOUS_NUMBER_MESSAGE, resolveDraft, type NumericDraft } from './numeric-draft';
-import type { Comparator } from './lab-result';
 
 /** A number field after parsing. `value` is null if the field is blank or has an error. */
 export interface ResolvedNumber {

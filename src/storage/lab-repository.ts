@@ -60,7 +60,7 @@ export function listLabSummaries(database: Database): LabResultSummary[] {
     .all();
 }
 
-/** Returns the values of `marker`, newest first. To SQLite a negative `limit` means no limit. */
+/** Returns the values of `marker`, newest first. A negative `limit` returns them all. */
 export function listReadings(database: Database, marker: Marker, limit = -1): MarkerReading[] {
   return database
     .select({ date: labResults.date, labName: labResults.labName, labValue: labValues })

@@ -6,7 +6,6 @@ import { getAttachmentTitle, type Attachment } from '@/models/attachment';
 import type { ImportTarget } from '@/models/attachment-import';
 import { AppText } from '@/ui/components/app-text';
 import { Icon } from '@/ui/components/icon';
-import { SectionHeading } from '@/ui/components/section-heading';
 import { Touchable } from '@/ui/components/touchable';
 import { createStylesHook } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens/layout';
@@ -28,8 +27,7 @@ export function AttachmentSection({ attachments, getTarget, onAdded }: Props): R
   const [isAdding, setIsAdding] = useState(false);
   const isEmpty = attachments.length === 0;
   return (
-    <View style={styles.section}>
-      <SectionHeading title="Documents" />
+    <>
       <View style={styles.tiles}>
         {attachments.map((attachment, index) => (
           <Touchable
@@ -61,12 +59,11 @@ export function AttachmentSection({ attachments, getTarget, onAdded }: Props): R
           onClose={() => setIsAdding(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  section: { gap: SPACING.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   addTile: {
     minWidth: THUMBNAIL_SIZE,

@@ -13,6 +13,7 @@ import { Touchable } from '@/ui/components/touchable';
 import { AttachmentThumbnail } from '@/ui/documents/attachment-thumbnail';
 import { IMAGING_ICONS } from '@/ui/records/entry-icons';
 import { SPACING } from '@/ui/tokens/layout';
+import { TEXT_VARIANTS } from '@/ui/tokens/typography';
 
 import { MeasurementTiles } from './measurement-tiles';
 
@@ -42,7 +43,9 @@ export function ImagingCard({ exam, onPress }: Props): ReactElement {
         <View style={styles.header}>
           <IconTile icon={IMAGING_ICONS[type]} tint="info" size="large" />
           <View style={styles.titles}>
-            <AppText variant="headline">{IMAGING_TYPE_LABELS[type]}</AppText>
+            <AppText variant="headline" maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}>
+              {IMAGING_TYPE_LABELS[type]}
+            </AppText>
             <AppText variant="caption" color="textMuted">
               {dateText}
             </AppText>

@@ -6,7 +6,6 @@ import type { Editor } from '@/hooks/use-editor';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import {
   IMAGING_TYPE_LABELS,
-  IMAGING_TYPES,
   type ImagingExamInput,
   type ImagingType,
 } from '@/models/imaging-exam';
@@ -21,10 +20,9 @@ import {
 } from '@/models/imaging-form';
 import { createTypedDraft } from '@/models/numeric-draft';
 import { Card } from '@/ui/components/card';
-import { ChipChoice } from '@/ui/components/chip';
 import { ConfirmationSheet } from '@/ui/components/confirmation-sheet';
 import { DateRow } from '@/ui/components/date-row';
-import { Field, getFieldError } from '@/ui/components/field';
+import { getFieldError } from '@/ui/components/field';
 import { FormScreen } from '@/ui/components/form-screen';
 import { ListGroup } from '@/ui/components/list-group';
 import { TextField } from '@/ui/components/text-field';
@@ -32,7 +30,7 @@ import { StagedAttachmentSection } from '@/ui/documents/staged-attachment-sectio
 import { NumberField } from '@/ui/records/number-field';
 import { PlausibilitySheet } from '@/ui/records/plausibility-sheet';
 
-const TYPE_OPTIONS = IMAGING_TYPES.map((value) => ({ value, label: IMAGING_TYPE_LABELS[value] }));
+import { ImagingTypeField } from './imaging-type-field';
 
 interface Props {
   /** `restored` is a new exam whose unsaved form outlived the app. */
@@ -106,11 +104,7 @@ export function ImagingForm({ mode, getInitialValues, editor, onSave }: Props): 
         </form.Field>
       </ListGroup>
       <form.Field name="type">
-        {() => (
-          <Field label="Type">
-            <ChipChoice label="Type" options={TYPE_OPTIONS} value={type} onChange={requestType} />
-          </Field>
-        )}
+        {() => <ImagingTypeField value={type} onChange={requestType} />}
       </form.Field>
       {type === 'elastography' && (
         <Card style={styles.measurements}>
@@ -133,7 +127,7 @@ export function ImagingForm({ mode, getInitialValues, editor, onSave }: Props): 
         {(field) => (
           <TextField
             label="Key findings"
-            placeholder="The report’s conclusion, in its own words"
+            placeholder="As the report states them"
             multiline
             value={field.state.value}
             error={getFieldError(field)}

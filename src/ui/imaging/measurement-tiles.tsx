@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
 import type { ImagingExam } from '@/models/imaging-exam';
@@ -8,10 +8,13 @@ import { AppText } from '@/ui/components/app-text';
 import { createStylesHook } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens/layout';
 
+const MIN_TILE_WIDTH = 100;
+
 /** Renders nothing for an exam without stiffness and CAP. */
 export function MeasurementTiles({ exam }: { exam: ImagingExam }): ReactElement | null {
   const styles = useStyles();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const tiles = [
     { ...MEASUREMENTS.stiffness, value: exam.stiffnessKpa },
     { ...MEASUREMENTS.cap, value: exam.capDbm },
@@ -20,7 +23,11 @@ export function MeasurementTiles({ exam }: { exam: ImagingExam }): ReactElement 
   return (
     <View style={styles.row}>
       {tiles.map(({ label, unit, value }) => (
-        <View key={label} accessible style={styles.tile}>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+        >
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
@@ -35,9 +42,9 @@ export function MeasurementTiles({ exam }: { exam: ImagingExam }): ReactElement 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.field,

@@ -90,7 +90,7 @@ export function MarkerChartDrawing(props: Props): ReactElement {
           key={source.labValue.id}
           cx={x}
           cy={y}
-          r={isDense ? 1.75 : 4.5}
+          r={isDense && source !== selectedPoint?.source ? 1.75 : 4.5}
           stroke={colors.primary}
           strokeWidth={isDense ? 1 : 2}
           fill={isHollow ? colors.card : colors.primary}

@@ -33,13 +33,16 @@ const KEYBOARD_TYPE = Platform.select({
 } as const);
 
 const NO_MESSAGES: Partial<ResolvedMarkerDraft> = {};
-const LABEL_WIDTH = 108;
-const CONTROLS_WIDTH = 190;
+
+/** At the default text size, these keep a marker on one line on a phone 360 points wide. */
+const LABEL_WIDTH = 106;
+const CONTROLS_WIDTH = 172;
+const INPUT_WIDTHS = { wide: 110, compact: 56 };
 
 interface Props {
   marker: Marker;
   draft: MarkerDraft;
-  /** Before the first attempt to save, the value's messages wait until it loses focus. */
+  /** Errors and warnings wait for the first attempt to save, since half a number is often invalid. */
   hasSaveAttempt: boolean;
   inputRef: Ref<TextInput>;
   onChange: (draft: MarkerDraft) => void;
@@ -52,15 +55,13 @@ export function MarkerField(props: Props): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
-  const [isFocused, setIsFocused] = useState(false);
   const [isRangeOpen, setIsRangeOpen] = useState(false);
   const [isChoosingUnit, setIsChoosingUnit] = useState(false);
 
   const { label, units, scale } = MARKER_DEFINITIONS[marker];
   const { unit } = draft;
   const resolved = resolveMarkerDraft(marker, draft, formatter);
-  const { valueError, warning } = isFocused && !hasSaveAttempt ? NO_MESSAGES : resolved;
-  const { lowError, highError } = isRangeOpen && !hasSaveAttempt ? NO_MESSAGES : resolved;
+  const { valueError, warning, lowError, highError } = hasSaveAttempt ? resolved : NO_MESSAGES;
   const rangeText = formatReferenceRange(resolved.range, formatter);
   const rangeLabel = rangeText === null ? 'Add range' : `Range ${rangeText}`;
   const isRangeShown = isRangeOpen || Boolean(lowError ?? highError);
@@ -101,11 +102,10 @@ export function MarkerField(props: Props): ReactElement {
             enterKeyHint={onNext ? 'next' : 'done'}
             submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={onNext}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
             onChangeText={(text) => onChange(setDraftValue(draft, createTypedDraft(text)))}
             style={[
               styles.input,
+              { flexBasis: INPUT_WIDTHS[isWide ? 'wide' : 'compact'] * fontScale },
               !isWide && styles.compactInput,
               draft.belowDetection && styles.readOnlyInput,
             ]}
@@ -200,13 +200,14 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  input: { flex: 1, minWidth: 0 },
-  compactInput: { minHeight: 46, paddingHorizontal: 10, textAlign: 'right' },
+  input: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  compactInput: { minHeight: 46, paddingHorizontal: SPACING.sm, textAlign: 'right' },
   readOnlyInput: { borderColor: colors.fill, backgroundColor: colors.fill },
-  unit: { minWidth: 96, paddingHorizontal: 10 },
+  unit: { minWidth: 96, paddingHorizontal: SPACING.sm },
   range: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, paddingTop: SPACING.xs },
   toggle: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 }));

@@ -8,7 +8,6 @@ import { addMonthsToDate } from '@/models/local-date';
 import { buildReadingSeries, type MarkerReading } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import { AppText } from '@/ui/components/app-text';
-import { Banner } from '@/ui/components/banner';
 import { EmptyState } from '@/ui/components/empty-state';
 import { ListRow } from '@/ui/components/list-row';
 import { ScreenBody } from '@/ui/components/screen-body';
@@ -74,11 +73,11 @@ export function MarkerHistory({ marker, readings, onAdd, onOpenResult }: Props):
         onChange={setMonthCount}
       />
       {seriesList.length === 0 && (
-        <Banner
-          icon="info"
-          tint="info"
-          message="No values in this period. Show all"
-          onPress={() => setMonthCount(null)}
+        <EmptyState
+          illustration={<LabIllustration />}
+          title="No values in this period"
+          message="Your earlier results are still here."
+          action={{ label: 'Show all', onPress: () => setMonthCount(null) }}
         />
       )}
       {seriesList.map((series) => (

@@ -68,5 +68,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
     boxShadow: CARD_SHADOW,
   },
-  value: { lineHeight: 28 },
+  value: { minHeight: 28, paddingTop: 2 },
 }));

@@ -8,6 +8,7 @@ import { AppText } from '@/ui/components/app-text';
 import { Button } from '@/ui/components/button';
 import { FieldError } from '@/ui/components/field';
 import { IconButton } from '@/ui/components/icon-button';
+import { SectionHeading } from '@/ui/components/section-heading';
 import { StackScreen } from '@/ui/components/stack-screen';
 import { AttachmentSection } from '@/ui/documents/attachment-section';
 import { SPACING } from '@/ui/tokens/layout';
@@ -47,6 +48,7 @@ export function EntryDetailScreen(props: Props): ReactElement {
         {subtitle ? <AppText color="textMuted">{subtitle}</AppText> : null}
       </View>
       {props.children}
+      <SectionHeading title="Documents" />
       <AttachmentSection attachments={attachments} getTarget={() => ({ kind: 'entry', entry })} />
       <View style={styles.footer}>
         {errorMessage ? <FieldError message={errorMessage} /> : null}

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useDataQuery } from '@/hooks/use-data-query';
 import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
@@ -14,6 +15,7 @@ import { AddDocumentSheet } from '@/ui/documents/add-document-sheet';
 import { DocumentGrid } from '@/ui/documents/document-grid';
 import { ImagingList } from '@/ui/imaging/imaging-list';
 import { LabOverviewList } from '@/ui/labs/lab-overview-list';
+import { COMPACT_MAX_SCALE } from '@/ui/tokens/typography';
 
 interface SegmentProps {
   onAdd: () => void;
@@ -67,11 +69,19 @@ const SEGMENTS = [
   { value: 'documents', label: 'Documents', addLabel: 'Add document', Content: DocumentSegment },
 ] as const;
 
+/** Below this width per unit of text scale, the three full labels would break inside a word. */
+const MIN_FULL_LABEL_WIDTH = 300;
+const NARROW_SEGMENTS = SEGMENTS.map((segment) =>
+  segment.value === 'lab' ? { ...segment, label: 'Labs', spokenLabel: segment.label } : segment,
+);
+
 export default function RecordsRoute(): ReactElement {
   const params = useLocalSearchParams<{ segment?: string }>();
   const [segmentName, setSegmentName] = useState(params.segment);
   const [isAddingDocument, setIsAddingDocument] = useState(false);
   const segment = SEGMENTS.find(({ value }) => value === segmentName) ?? SEGMENTS[0];
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.min(fontScale, COMPACT_MAX_SCALE) < MIN_FULL_LABEL_WIDTH;
   useInterruptedPick();
 
   function addRecord(): void {
@@ -89,7 +99,7 @@ export default function RecordsRoute(): ReactElement {
       toolbar={
         <SegmentedControl<string>
           label="Record type"
-          options={SEGMENTS}
+          options={isNarrow ? NARROW_SEGMENTS : SEGMENTS}
           value={segment.value}
           onChange={setSegmentName}
         />
