@@ -37,8 +37,8 @@ function renderAxes({ plot, yTicks, xLabels }: MarkerChartGeometry): Html {
         >`,
   );
   const labels = xLabels.map(
-    ({ x, y, label, anchor }) =>
-      html`<text x="${x}" y="${y}" text-anchor="${anchor}">${label}</text>`,
+    ({ x, y, text, anchor }) =>
+      html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`,
   );
   return html`${ticks}${labels}`;
 }
