@@ -17,7 +17,7 @@ const STYLE = html`<style>
   }
   body {
     color: ${COLORS.text};
-    font-family: 'Helvetica Neue', Roboto, 'Noto Sans', Arial, sans-serif;
+    font-family: 'Helvetica Neue', Roboto, 'Noto Sans', 'DejaVu Sans', sans-serif;
     font-size: 11px;
     line-height: 1.3;
     overflow-wrap: break-word;
@@ -28,7 +28,7 @@ const STYLE = html`<style>
   }
   small {
     color: ${COLORS.textMuted};
-    font-size: 9px;
+    font-size: 9.5px;
     font-weight: 400;
   }
   h1 {
@@ -59,7 +59,7 @@ const STYLE = html`<style>
   .note {
     padding-top: 5px;
     color: ${COLORS.textMuted};
-    font-size: 9px;
+    font-size: 9.5px;
   }
   .empty {
     color: ${COLORS.textMuted};
@@ -78,7 +78,7 @@ const STYLE = html`<style>
   }
   th,
   td {
-    padding: 5px 0 5px 8px;
+    padding: 4px 0 4px 8px;
     text-align: left;
     vertical-align: top;
   }
@@ -89,7 +89,7 @@ const STYLE = html`<style>
   th {
     border-bottom: 1px solid ${COLORS.text};
     color: ${COLORS.textMuted};
-    font-size: 9px;
+    font-size: 9.5px;
     vertical-align: bottom;
   }
   td {
@@ -101,14 +101,14 @@ const STYLE = html`<style>
   .continued {
     padding-top: 8px;
   }
-  .with-notes td {
+  tr.with-notes td {
     padding-bottom: 0;
     border-bottom: 0;
   }
-  .notes td {
+  tr.notes td {
     padding-top: 2px;
   }
-  .masthead td {
+  .summary .masthead td {
     padding-top: 0;
     padding-bottom: 9px;
     border-bottom: 2px solid ${COLORS.primary};
@@ -136,7 +136,11 @@ const STYLE = html`<style>
   .chart-row {
     display: flex;
     justify-content: space-between;
-    padding-top: 6px;
+    padding-top: 10px;
+  }
+  .chart-latest {
+    float: right;
+    padding-top: 1px;
   }
   .chart {
     width: 48%;
@@ -159,17 +163,19 @@ const STYLE = html`<style>
   .exam p + p {
     padding-top: 2px;
   }
+  .regular th,
+  .regular td {
+    padding-top: 5px;
+    padding-bottom: 5px;
+  }
   .dense h2 {
     padding-top: 10px;
     padding-bottom: 0;
   }
   .dense th,
   .dense td {
-    padding-top: 2px;
-    padding-bottom: 2px;
-  }
-  .dense .masthead td {
-    padding-bottom: 6px;
+    padding-top: 3px;
+    padding-bottom: 3px;
   }
   .dense .figures,
   .dense .chart-row {

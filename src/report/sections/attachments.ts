@@ -69,7 +69,7 @@ export function renderImagesDocument(images: EmbeddedImage[], formatter: Formatt
         formatAttachmentDate(attachment, formatter),
       ];
       return html`<div class="picture unbroken">
-        <p><b>Attachment ${number}</b> ${details.filter(Boolean).join(' · ')}</p>
+        <p><b>Attachment ${number}</b> · ${details.filter(Boolean).join(' · ')}</p>
         ${renderDetail(caption)}
         <img class="${isLandscape && 'landscape'}" src="data:image/jpeg;base64,${base64}" alt="" />
       </div>`;

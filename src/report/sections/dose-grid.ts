@@ -16,17 +16,15 @@ import {
   type LocalDate,
 } from '@/models/local-date';
 import type { ReportAdherence } from '@/models/report-data';
-import { splitIntoChunks } from '@/models/split-into-chunks';
 import { LIGHT_COLORS as COLORS } from '@/ui/tokens/colors';
 
 import { appendNote, renderNote, renderSection } from '../blocks';
 import { html, type Html } from '../html';
 
-const BLOCK_MONTH_COUNT = 12;
 const LABELLED_DAYS = [1, 5, 10, 15, 20, 25, 30];
 
 /** In view box units. */
-const GRID = { width: 690, left: 54, top: 18, step: 17.4, cellSize: 14.4, percentRight: 624 };
+const GRID = { width: 690, left: 54, top: 18, step: 17.4, cellSize: 14.4, percentRight: 628 };
 
 const LEGEND: [DayStatus, string][] = [
   ['met', 'All doses taken'],
@@ -139,19 +137,24 @@ function renderLegend(): Html {
   return html`<svg viewBox="0 -3 ${GRID.width} 19" font-size="9">${entries}</svg>`;
 }
 
-/** Renders one row for each month of `range` that has doses. */
+/** Renders one row for each month of `range` that has doses, in one block per year. */
 export function renderDoseGrid(
   { days, today, trackingStartDate }: ReportAdherence,
   range: DateRange,
   formatter: Formatter,
 ): Html[] {
   if (trackingStartDate === null) return [];
-  const monthRows = [...groupBy(days, ({ date }) => `${date.slice(0, 7)}-01`)].map(
-    ([month, monthDays]) => renderMonthRow(monthDays, month, { range, today, formatter }),
+  const months = [...groupBy(days, ({ date }) => `${date.slice(0, 7)}-01`)];
+  const grids = [...groupBy(months, ([month]) => splitDate(month).year).values()].map(
+    (yearMonths) =>
+      renderGrid(
+        yearMonths.map(([month, monthDays]) =>
+          renderMonthRow(monthDays, month, { range, today, formatter }),
+        ),
+      ),
   );
   const note = renderNote(
     `Dose tracking began on ${formatter.formatDate(trackingStartDate)}. Each month counts only its days within this period.`,
   );
-  const grids = splitIntoChunks(monthRows, BLOCK_MONTH_COUNT).map(renderGrid);
   return renderSection('Doses day by day', appendNote(grids, [renderLegend(), note]));
 }

@@ -87,7 +87,7 @@ export function renderLatestLabs(results: LabResult[], formatter: Formatter): Ht
   });
   const valueColumns = listValueColumns(results, readingsByMarker, formatter);
   const columns: Column[] = [
-    { heading: 'Marker', width: 11.5 },
+    { heading: 'Marker', width: 12 },
     { heading: 'Unit', width: 9.5 },
     { heading: 'Latest range', width: 13 },
     ...valueColumns.map(({ heading }): Column => ({ heading, align: 'right' })),

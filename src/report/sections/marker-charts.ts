@@ -11,11 +11,12 @@ import { splitIntoChunks } from '@/models/split-into-chunks';
 import { LIGHT_COLORS as COLORS } from '@/ui/tokens/colors';
 
 import { html, type Html } from '../html';
+import { formatFlaggedValue } from '../lab-values';
 
 /** In view box units. */
 const CHART_WIDTH = 330;
 const FONT_SIZE = 9;
-export const CHART_HEIGHTS = { regular: 140, dense: 112 };
+export const CHART_HEIGHTS = { regular: 150, dense: 124 };
 
 /** Above this many points, full-size dots would merge into a band. */
 const SPARSE_POINT_COUNT = 30;
@@ -63,7 +64,10 @@ function renderChart(series: MarkerSeries, height: number, formatter: Formatter)
   const options = { width: CHART_WIDTH, height, fontSize: FONT_SIZE, formatter };
   const geometry = createMarkerChartGeometry(series, options);
   const { bands, strip } = geometry;
+  const latest = series.points.at(-1);
+  const latestText = latest && formatFlaggedValue(latest.labValue, 'withUnit', formatter);
   return html`<div class="chart">
+    <small class="chart-latest">Latest: ${latestText}</small>
     <b>${MARKER_DEFINITIONS[series.marker].label}</b> <small>${formatSeriesCaption(series)}</small>
     <svg viewBox="0 0 ${CHART_WIDTH} ${height}" font-size="${FONT_SIZE}">
       ${bands.map((band) => renderRect(band, BAND_COLOR))}

@@ -19,10 +19,10 @@ const BLOCK_ROW_COUNT = 8;
 
 const ADHERENCE_COLUMNS: Column[] = [
   { heading: 'Taken', width: 6.5, align: 'right' },
-  { heading: 'Late', width: 6, align: 'right' },
+  { heading: 'Late', width: 5.5, align: 'right' },
   { heading: 'Missed', width: 6.5, align: 'right' },
-  { heading: 'Skipped', width: 7.5, align: 'right' },
-  { heading: 'Longest gap', width: 13, align: 'right' },
+  { heading: 'Skipped', width: 7, align: 'right' },
+  { heading: 'Longest gap', width: 10.5, align: 'right' },
   { heading: 'Adherence', width: 9.5, align: 'right' },
 ];
 
@@ -54,28 +54,35 @@ function formatStart(medicine: ReportMedicine, { formatDate }: Formatter): strin
   return change ? `${start}, changed ${formatDate(change.date)}` : start;
 }
 
-function formatScheduleDetail(medicine: ReportMedicine, formatter: Formatter): string {
+/** `Paused 3 Aug 2026 – 12 Aug 2026` or `Paused 3 times`, for a medicine that has been resumed. */
+function formatPastPauses(medicine: ReportMedicine, { formatDate }: Formatter): string | null {
+  const resumptions = medicine.events.filter(({ type }) => type === 'resumed');
+  const [resumption] = resumptions;
+  if (!resumption) return null;
+  if (resumptions.length > 1) return `Paused ${resumptions.length} times`;
+  const pause = findLastEvent(medicine, 'paused');
+  return `Paused ${pause ? `${formatDate(pause.date)} –` : 'until'} ${formatDate(resumption.date)}`;
+}
+
+function renderActiveSchedule(medicine: ReportMedicine, formatter: Formatter): HtmlContent {
   const change = findLastEvent(medicine, 'scheduleChanged');
-  const resumeCount = medicine.events.filter(({ type }) => type === 'resumed').length;
   return [
-    change && `From ${formatter.formatDate(change.date)}`,
-    resumeCount > 0 && formatter.formatCount(resumeCount, 'earlier pause'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    formatSchedule(medicine.plan, formatter),
+    renderDetail(change && `Changed ${formatter.formatDate(change.date)}`),
+    renderDetail(formatPastPauses(medicine, formatter)),
+  ];
 }
 
 function renderPlanCells(medicine: ReportMedicine, formatter: Formatter): HtmlContent[] {
   const { plan } = medicine;
   const status = formatStatus(medicine, formatter);
-  const schedule = formatSchedule(plan, formatter);
   return [
     html`<b>${plan.medicineName}</b>
       <span class="nowrap">${formatDoseAmount(plan, formatter)}</span>
       ${renderDetail(formatStart(medicine, formatter))}`,
     status === null
-      ? [schedule, renderDetail(formatScheduleDetail(medicine, formatter))]
-      : [html`<b>${status}</b>`, renderDetail(schedule)],
+      ? renderActiveSchedule(medicine, formatter)
+      : [html`<b>${status}</b>`, renderDetail(formatSchedule(plan, formatter))],
   ];
 }
 
@@ -110,7 +117,7 @@ export function renderMedicineTable(
 ): Html[] {
   const hasAdherence = medicines.some(({ adherence }) => adherence !== null);
   const columns: Column[] = hasAdherence
-    ? [{ heading: 'Medicine', width: 28 }, { heading: 'Schedule' }, ...ADHERENCE_COLUMNS]
+    ? [{ heading: 'Medicine', width: 27.5 }, { heading: 'Schedule' }, ...ADHERENCE_COLUMNS]
     : [{ heading: 'Medicine' }, { heading: 'Schedule' }];
   const rows = medicines.map((medicine) => createRow(medicine, formatter));
   const blocks = renderTableBlocks(columns, rows, BLOCK_ROW_COUNT);
