@@ -1,7 +1,7 @@
 import type { DateRange } from '@/models/local-date';
 import type { MedicineInput } from '@/models/medicine';
 import type { ReportMedicine } from '@/models/report-data';
-import { setDoseState } from '@/services/doses';
+import { setDoseStates } from '@/services/doses';
 import {
   addMedicine,
   deleteMedicine,
@@ -205,7 +205,7 @@ describe('the longest run not taken', () => {
       'late',
       'missed',
     ] as const;
-    doses.forEach(({ id }, index) => setDoseState(services, id, states[index] ?? 'missed'));
+    doses.forEach(({ id }, index) => setDoseStates(services, [id], states[index] ?? 'missed'));
   });
 
   test('joins missed and skipped doses across days, and ends at a late dose', () => {

@@ -31,7 +31,7 @@ const LEGEND: [DayStatus, string][] = [
   ['partial', 'Some taken'],
   ['missed', 'None taken'],
   ['inProgress', 'Day in progress'],
-  ['none', 'No doses planned'],
+  ['none', 'No doses tracked'],
 ];
 const LEGEND_STEP = 108;
 
@@ -153,8 +153,13 @@ export function renderDoseGrid(
         ),
       ),
   );
-  const note = renderNote(
-    `Dose tracking began on ${formatter.formatDate(trackingStartDate)}. Each month counts only its days within this period.`,
-  );
+  const total = sumDoseCounts(days);
+  const { formatDate, formatNumber } = formatter;
+  const notes = [
+    `Taken on time: ${formatNumber(total.taken)}. Late: ${formatNumber(total.late)}. Missed: ${formatNumber(total.missed)}. Skipped: ${formatNumber(total.skipped)}.`,
+    `Dose tracking began on ${formatDate(trackingStartDate)}.`,
+    'Each month counts only its days within this period.',
+  ];
+  const note = renderNote(notes.join(' '));
   return renderSection('Doses day by day', appendNote(grids, [renderLegend(), note]));
 }

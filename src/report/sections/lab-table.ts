@@ -22,6 +22,11 @@ import { findSharedUnit, formatFlaggedValue } from '../lab-values';
 /** Three blocks of two-line rows fill a page. */
 const BLOCK_ROW_COUNT = 7;
 
+/** In percent. HBV DNA is always wide, to fit "Below detection". */
+const WIDE_COLUMN_WIDTH = 15;
+const NARROW_COLUMN_WIDTH = 11;
+const MAX_WIDE_COLUMN_COUNT = 5;
+
 const NOTE = 'The reference range from each lab sheet is printed below its value.';
 
 function renderValue(labValue: LabValue, hasOwnUnit: boolean, formatter: Formatter): HtmlContent {
@@ -41,11 +46,13 @@ export function renderLabTable(results: LabResult[], formatter: Formatter): Html
     const values = allValues.filter((labValue) => labValue.marker === marker);
     return values.length > 0 ? [{ marker, sharedUnit: findSharedUnit(values) }] : [];
   });
+  const valueColumnWidth =
+    markerColumns.length > MAX_WIDE_COLUMN_COUNT ? NARROW_COLUMN_WIDTH : WIDE_COLUMN_WIDTH;
   const columns: Column[] = [
-    { heading: 'Date and lab', width: 17 },
+    { heading: 'Date and lab' },
     ...markerColumns.map(({ marker, sharedUnit }): Column => ({
       heading: [MARKER_DEFINITIONS[marker].shortLabel, renderDetail(sharedUnit ?? 'units vary')],
-      width: marker === 'HBV_DNA' && markerColumns.length > 1 ? 15 : undefined,
+      width: marker === 'HBV_DNA' ? WIDE_COLUMN_WIDTH : valueColumnWidth,
       align: 'right',
     })),
   ];

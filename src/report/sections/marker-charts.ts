@@ -67,7 +67,7 @@ function renderChart(series: MarkerSeries, height: number, formatter: Formatter)
   const latest = series.points.at(-1);
   const latestText = latest && formatFlaggedValue(latest.labValue, 'withUnit', formatter);
   return html`<div class="chart">
-    <small class="chart-latest">Latest: ${latestText}</small>
+    <small class="chart-latest">Last point: ${latestText}</small>
     <b>${MARKER_DEFINITIONS[series.marker].label}</b> <small>${formatSeriesCaption(series)}</small>
     <svg viewBox="0 0 ${CHART_WIDTH} ${height}" font-size="${FONT_SIZE}">
       ${bands.map((band) => renderRect(band, BAND_COLOR))}

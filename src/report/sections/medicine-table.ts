@@ -27,7 +27,7 @@ const ADHERENCE_COLUMNS: Column[] = [
 ];
 
 const ADHERENCE_NOTE =
-  'Late: over 60 minutes after the planned time. Missed includes doses never marked. Longest gap: consecutive doses missed or skipped.';
+  'Late: over 60 minutes after the planned time. Missed includes doses never marked. Longest gap: most doses in a row not taken, and its start.';
 
 function findLastEvent(
   { events }: ReportMedicine,

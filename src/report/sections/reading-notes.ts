@@ -14,9 +14,6 @@ export function renderReadingNotes({ adherence, labResults, charts }: ReportData
       'In a chart, a hollow point is a limit reported by the lab and not a measured value.',
   ].filter(Boolean);
   return renderSection('About this report', [
-    [
-      renderNote(`The patient entered these records. ${MEDICAL_DISCLAIMER}`),
-      definitions.length > 0 && renderNote(definitions.join(' ')),
-    ],
+    [renderNote(MEDICAL_DISCLAIMER), definitions.length > 0 && renderNote(definitions.join(' '))],
   ]);
 }

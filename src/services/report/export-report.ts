@@ -2,7 +2,7 @@ import { createFormatter } from '@/models/formatter';
 import { getOptionsError, type ReportOptions } from '@/models/report-options';
 import { UserError } from '@/models/user-error';
 import { getPageLayout } from '@/report/page-layout';
-import type * as ReportPdfModule from '@/report/pdf/report-pdf';
+import { ReportPdf } from '@/report/pdf/report-pdf';
 import { renderReportDocument } from '@/report/report-document';
 
 import { reportProgress, type JobControl } from '../job';
@@ -13,6 +13,9 @@ import { gatherReportData } from './gather-report-data';
 import { printToBytes } from './print-queue';
 import { writeReportFile, type ReportFile } from './report-files';
 
+// This module evaluates pdf-lib. Only the export route imports it, and a release build evaluates a
+// route when it is first opened, so the launch does not pay for it.
+
 export interface ExportedReport {
   file: ReportFile;
   /** The attachments that the report lists as unreadable instead of showing them. */
@@ -21,11 +24,6 @@ export interface ExportedReport {
 
 /** Gathering, printing the records and finishing. Each attachment is one more step. */
 const FIXED_STEP_COUNT = 3;
-
-/** Evaluates pdf-lib on the first export, not at launch. */
-function loadReportPdf(): typeof ReportPdfModule {
-  return require('@/report/pdf/report-pdf');
-}
 
 /** Writes the report into the export directory. A failed or cancelled run leaves no file. */
 export async function exportReport(
@@ -44,7 +42,7 @@ export async function exportReport(
   const locale = services.device.getLocaleSettings();
   const formatter = createFormatter(locale);
   const layout = getPageLayout(locale.regionCode);
-  const pdf = await loadReportPdf().ReportPdf.create(layout, services.clock.getTime());
+  const pdf = await ReportPdf.create(layout, services.clock.getTime());
 
   // The first pages list the unreadable attachments, so they are printed last.
   const job = { services, control, formatter, layout, pdf };

@@ -40,7 +40,7 @@ export function ExportOptionsForm({ options, counts, isLocked, onChange }: Props
         <Banner
           icon="lab"
           tint="info"
-          message={`Include ${formatCount(earlierLabResults.count, 'earlier lab result')}`}
+          message={`${formatCount(earlierLabResults.count, 'earlier lab result')} left out. Widen the period`}
           onPress={() =>
             onChange({ sections, range: { ...range, from: earlierLabResults.firstDate } })
           }
