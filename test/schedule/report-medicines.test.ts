@@ -192,8 +192,8 @@ test('a medicine is absent from a range before it was added, whatever its start 
 describe('the longest run not taken', () => {
   beforeEach(async () => {
     await advanceTo('2026-10-05 07:00');
-    const doses = ['01', '02', '03', '04'].flatMap((day) =>
-      loadDayDoses(services, `2026-10-${day}`),
+    const doses = ['01', '02', '03', '04'].flatMap(
+      (day) => loadDayDoses(services, `2026-10-${day}`).doses,
     );
     const states = [
       'missed',
