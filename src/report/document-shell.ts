@@ -69,7 +69,7 @@ const STYLE = html`<style>
   }
   .cell-date {
     display: inline-block;
-    min-width: 58px;
+    min-width: 66px;
   }
   table {
     width: 100%;

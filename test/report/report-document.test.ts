@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFormatter } from '@/models/formatter';
 import { getRecentRange, type ReportOptions, type ReportSection } from '@/models/report-options';
@@ -112,7 +112,7 @@ describe('lab values', () => {
       });
     }
     expect(renderText()).toContain(
-      'ALT U/L 30 1 Mar 2026 40 1 Apr 2026 50 1 May 2026 AFP ng/mL — — 3.1 1 Jan 2026',
+      'ALT U/L 30 (1 Mar 2026) 40 (1 Apr 2026) 50 (1 May 2026) AFP ng/mL — — 3.1 (1 Jan 2026)',
     );
   });
 

@@ -5,6 +5,7 @@ import type { LabResult, Marker } from '@/models/lab-result';
 import { listMarkerReadings } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import type { ReportAdherence, ReportData } from '@/models/report-data';
+import { formatDoseRatio } from '@/ui/trends/adherence-text';
 
 import { renderDetail } from '../blocks';
 import { html, type HtmlContent } from '../html';
@@ -19,11 +20,10 @@ interface Figure {
 function createAdherenceFigure({ days }: ReportAdherence, formatter: Formatter): Figure | null {
   const adherence = calculateAdherence(sumDoseCounts(days));
   if (adherence.percent === null) return null;
-  const { takenCount, finalCount } = adherence;
   return {
     label: 'Adherence',
     value: formatPercent(adherence),
-    detail: `${formatter.formatNumber(takenCount)} of ${formatter.formatCount(finalCount, 'dose')}`,
+    detail: formatDoseRatio(adherence, formatter),
   };
 }
 

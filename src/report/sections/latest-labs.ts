@@ -10,6 +10,12 @@ import { findSharedUnit, formatFlaggedValue } from '../lab-values';
 
 const READING_COUNT = 3;
 
+const LEADING_COLUMNS: Column[] = [
+  { heading: 'Marker', width: 12 },
+  { heading: 'Unit', width: 9.5 },
+  { heading: 'Latest range', width: 13 },
+];
+
 /** One marker's latest readings, newest first. */
 type Readings = [MarkerReading, ...MarkerReading[]];
 
@@ -65,7 +71,7 @@ function renderCells(
       reading === latest ? html`<b>${text}</b>` : text,
       isDateInCell && [
         ' ',
-        html`<small class="cell-date">${formatter.formatDate(reading.date)}</small>`,
+        html`<small class="cell-date">(${formatter.formatDate(reading.date)})</small>`,
       ],
     ];
   });
@@ -86,10 +92,10 @@ export function renderLatestLabs(results: LabResult[], formatter: Formatter): Ht
     return latest ? [[latest, ...earlier]] : [];
   });
   const valueColumns = listValueColumns(results, readingsByMarker, formatter);
+  // With fewer value columns, equal widths keep each value near its marker.
+  const isFull = valueColumns.length === READING_COUNT;
   const columns: Column[] = [
-    { heading: 'Marker', width: 12 },
-    { heading: 'Unit', width: 9.5 },
-    { heading: 'Latest range', width: 13 },
+    ...LEADING_COLUMNS.map((column) => (isFull ? column : { heading: column.heading })),
     ...valueColumns.map(({ heading }): Column => ({ heading, align: 'right' })),
   ];
   const rows = readingsByMarker.map((readings) => ({

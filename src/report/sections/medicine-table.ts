@@ -48,10 +48,12 @@ function formatStatus(medicine: ReportMedicine, { formatDate }: Formatter): stri
 }
 
 /** The start date must not read as the date since which the printed amount has been taken. */
-function formatStart(medicine: ReportMedicine, { formatDate }: Formatter): string {
+function renderPlanDates(medicine: ReportMedicine, { formatDate }: Formatter): HtmlContent {
   const change = findLastEvent(medicine, 'doseChanged');
-  const start = `Started ${formatDate(medicine.startDate)}`;
-  return change ? `${start}, changed ${formatDate(change.date)}` : start;
+  return [
+    renderDetail(`Started ${formatDate(medicine.startDate)}`),
+    renderDetail(change && `Changed ${formatDate(change.date)}`),
+  ];
 }
 
 /** `Paused 3 Aug 2026 – 12 Aug 2026` or `Paused 3 times`, for a medicine that has been resumed. */
@@ -79,7 +81,7 @@ function renderPlanCells(medicine: ReportMedicine, formatter: Formatter): HtmlCo
   return [
     html`<b>${plan.medicineName}</b>
       <span class="nowrap">${formatDoseAmount(plan, formatter)}</span>
-      ${renderDetail(formatStart(medicine, formatter))}`,
+      ${renderPlanDates(medicine, formatter)}`,
     status === null
       ? renderActiveSchedule(medicine, formatter)
       : [html`<b>${status}</b>`, renderDetail(formatSchedule(plan, formatter))],
