@@ -2,7 +2,7 @@ export type NotificationKind = 'due' | 'followUp' | 'snooze' | 'lead';
 
 /** The record that a notification reminds about. */
 export interface NotificationOwner {
-  type: 'dose' | 'checkup';
+  type: 'dose' | 'medicine' | 'checkup';
   id: string;
 }
 
@@ -14,5 +14,5 @@ export function createNotificationId(owner: NotificationOwner, kind: Notificatio
 /** Returns null for a notification without an owner, such as the test reminder. */
 export function parseNotificationOwner(notificationId: string): NotificationOwner | null {
   const [type, id] = notificationId.split(':');
-  return (type === 'dose' || type === 'checkup') && id ? { type, id } : null;
+  return (type === 'dose' || type === 'medicine' || type === 'checkup') && id ? { type, id } : null;
 }

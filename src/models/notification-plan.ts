@@ -2,6 +2,7 @@ import type { NotificationPayload } from '@/platform/notifier';
 
 import type { Checkup } from './checkup';
 import type { Dose } from './dose';
+import { listSlots } from './dose-slots';
 import type { Formatter } from './formatter';
 import { groupBy } from './group-by';
 import { addDaysToDate, MINUTE_MS, toInstant } from './local-date';
@@ -14,6 +15,7 @@ import {
 import {
   createCheckupText,
   createDoseText,
+  createStartText,
   REFILL_NOTICE,
   type NotificationText,
   type TextOptions,
@@ -87,6 +89,25 @@ function listDoseCandidates(doses: Dose[], medicines: Medicine[]): Candidate[] {
   });
 }
 
+/**
+ * A medicine that starts after the generated days has no dose to remind of. Without this reminder,
+ * its start would pass in silence unless the app is opened in the two weeks before.
+ */
+function listStartCandidates(medicine: Medicine): Candidate[] {
+  const firstWeek = { from: medicine.startDate, to: addDaysToDate(medicine.startDate, 6) };
+  const [slot] = listSlots(medicine, firstWeek, 0);
+  if (!needsReminders(medicine) || !slot || slot.plannedDate <= medicine.lastGeneratedDate)
+    return [];
+  return [
+    {
+      owner: { type: 'medicine', id: medicine.id },
+      kind: 'due',
+      fireAt: slot.scheduledAt,
+      createText: (options) => createStartText(slot.plannedTime, options),
+    },
+  ];
+}
+
 function listCheckupCandidates(checkup: Checkup): Candidate[] {
   if (checkup.doneDate !== null) return [];
   const createCandidate = (kind: 'lead' | 'due', daysBefore: number): Candidate => ({
@@ -112,6 +133,7 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const { now, doses, medicines, checkups, settings, formatter } = input;
   const candidates = [
     ...listDoseCandidates(doses, medicines),
+    ...medicines.flatMap(listStartCandidates),
     ...checkups.flatMap(listCheckupCandidates),
   ].sort((first, second) => first.fireAt - second.fireAt);
   const upcoming = candidates.filter((candidate) => candidate.fireAt > now);
@@ -122,6 +144,7 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     ({ owner, kind }) => owner.type === 'dose' && kind === 'due',
   );
   const lastReminders = hasMore ? doseReminders.slice(-REFILL_NOTICE_COUNT) : [];
+  const startReminder = nearest.find(({ owner }) => owner.type === 'medicine');
 
   const notifications = nearest.map((candidate): PlannedNotification => {
     const { title, body } = candidate.createText({ formatter, ...settings });
@@ -141,6 +164,6 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   return {
     notifications,
     elapsedIds: new Set(candidates.filter(({ fireAt }) => fireAt <= now).map(getCandidateId)),
-    coveredUntil: lastReminders.at(-1)?.fireAt ?? null,
+    coveredUntil: (lastReminders.at(-1) ?? startReminder)?.fireAt ?? null,
   };
 }

@@ -2,6 +2,7 @@ import type { Checkup } from './checkup';
 import type { Dose } from './dose';
 import { getScheduledTime } from './dose-state';
 import type { Formatter } from './formatter';
+import type { LocalTime } from './local-date';
 import { formatDoseAmount } from './medicine';
 
 export interface NotificationText {
@@ -34,6 +35,11 @@ export function createDoseText(
     title: kind === 'due' ? `Time for your ${time} dose` : `Your ${time} dose is not marked yet`,
     body: details.join(' · '),
   };
+}
+
+/** For the first dose of a medicine that starts after the generated days. */
+export function createStartText(time: LocalTime, { formatter }: TextOptions): NotificationText {
+  return { title: `Time for your first ${formatter.formatTime(time)} dose`, body: REFILL_NOTICE };
 }
 
 export function createCheckupText(

@@ -46,6 +46,10 @@ function applyResponse(
     requestOpen({ type: 'checkup', id: owner.id });
     return;
   }
+  if (owner.type === 'medicine') {
+    requestOpen({ type: 'day', date: getScheduleTime(services).today });
+    return;
+  }
   const dose = findDose(services.getDatabase(), owner.id);
   if (!dose) return;
   if (action === 'open') requestOpen({ type: 'day', date: dose.doseDate });

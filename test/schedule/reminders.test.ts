@@ -68,6 +68,20 @@ describe('the plan', () => {
     );
   });
 
+  test('reminds of the first dose of a medicine that starts after the generated days', async () => {
+    const { services } = await createPlan(`${TODAY} 07:00`, { startDate: '2027-03-01' });
+    await setClock(services, '2027-03-01 08:00');
+    expect(services.notifier.deliveries.map(({ payload }) => payload.body)).toEqual([
+      REFILL_NOTICE,
+    ]);
+  });
+
+  test('replaces that reminder once the first dose is generated', async () => {
+    const { services } = await createPlan(`${TODAY} 07:00`, { startDate: '2027-03-01' });
+    await reopenAt(services, '2027-02-15 07:00');
+    expect(services.notifier.scheduled.map(({ payload }) => payload.category)).toEqual(['dose']);
+  });
+
   test('stores the notification ids on the dose', async () => {
     const { services } = await createPlan(`${TODAY} 07:00`, { followUpMinutes: 15 });
     const expectedIds = services.notifier.scheduled.slice(0, 2).map(({ id }) => id);

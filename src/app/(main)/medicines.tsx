@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useDataQuery } from '@/hooks/use-data-query';
+import { useMedicinesQuery } from '@/hooks/use-medicines-query';
 import { useDoseDate } from '@/hooks/use-session';
 import { hasMedicineEnded, type Medicine } from '@/models/medicine';
-import { loadMedicines } from '@/services/medicines';
 import { Button } from '@/ui/components/button';
 import { QueryView } from '@/ui/components/query-view';
 import { SectionHeading } from '@/ui/components/section-heading';
@@ -33,7 +32,7 @@ function MedicineList({ medicines }: { medicines: Medicine[] }): ReactElement {
 }
 
 export default function MedicinesRoute(): ReactElement {
-  const query = useDataQuery(['schedule', 'medicines'], loadMedicines);
+  const query = useMedicinesQuery();
   const footer = query.data?.length ? (
     <Button label="Add medicine" icon="add" onPress={() => router.push('/medicine/new')} />
   ) : null;

@@ -7,6 +7,7 @@ import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import { needsAttention } from '@/models/checkup';
 import { Button } from '@/ui/components/button';
 import { ListGroup } from '@/ui/components/list-group';
+import { SectionHeading } from '@/ui/components/section-heading';
 import { SPACING } from '@/ui/tokens/layout';
 
 import { CheckupSummary } from './checkup-summary';
@@ -23,25 +24,28 @@ export function UpcomingCheckups(): ReactElement | null {
 
   const hiddenCount = checkups.length - MAX_ROW_COUNT;
   return (
-    <ListGroup>
-      {checkups.slice(0, MAX_ROW_COUNT).map((checkup) => (
-        <View key={checkup.id} style={styles.row}>
-          <CheckupSummary
-            checkup={checkup}
-            isCompact
-            onPress={() => router.push(`/checkup/${checkup.id}`)}
+    <>
+      <SectionHeading title="Check-ups" />
+      <ListGroup>
+        {checkups.slice(0, MAX_ROW_COUNT).map((checkup) => (
+          <View key={checkup.id} style={styles.row}>
+            <CheckupSummary
+              checkup={checkup}
+              isCompact
+              onPress={() => router.push(`/checkup/${checkup.id}`)}
+            />
+          </View>
+        ))}
+        {hiddenCount > 0 && (
+          <Button
+            label={formatter.formatCount(hiddenCount, 'more check-up')}
+            variant="text"
+            size="medium"
+            onPress={() => router.navigate('/checkups')}
           />
-        </View>
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          label={formatter.formatCount(hiddenCount, 'more check-up')}
-          variant="text"
-          size="medium"
-          onPress={() => router.navigate('/checkups')}
-        />
-      )}
-    </ListGroup>
+        )}
+      </ListGroup>
+    </>
   );
 }
 
