@@ -12,11 +12,23 @@ export async function downloadBackup(app: AppPage): Promise<Download> {
   return download;
 }
 
-/** Picks the file at `path` on the open import screen. */
-export async function chooseBackupFile(app: AppPage, path: string): Promise<void> {
+/** Leads from a tab through delete-all and the first launch to an empty Today. */
+export async function deleteAllData(app: AppPage): Promise<void> {
+  await app.pressControl('tab', 'Settings');
+  await app.pressButton('Delete all data');
+  await app.typeText('Type DELETE to confirm', 'DELETE');
+  await app.pressButton('Delete everything');
+  await app.pressButton('I understand');
+}
+
+/** Leads from a tab to the review of the archive at `path`. */
+export async function openImportReview(app: AppPage, path: string): Promise<void> {
+  await app.pressControl('tab', 'Settings');
+  await app.pressButton('Import back-up');
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
     app.pressButton('Choose a file'),
   ]);
   await fileChooser.setFiles(path);
+  await app.waitForText('Ready to import');
 }

@@ -7,7 +7,7 @@ import { useJob, type Job } from './use-job';
 import { useWrite } from './use-write';
 
 const EXPORT_FAILURE_MESSAGE =
-  'The back-up could not be created. Your data is safe. If the phone’s storage is full, free some space and try again.';
+  'The back-up could not be created. Your data is safe. Check that the phone has free space.';
 const SHARE_FAILURE_MESSAGE = 'The back-up could not be shared. Try again.';
 
 export interface BackupExport extends Omit<Job, 'start'> {

@@ -3,7 +3,12 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { BackupSummary } from '@/models/backup-format';
 import { useServices } from '@/providers/services-context';
 import { importBackup } from '@/services/backup/import-backup';
-import { discardBackup, pickBackup, type StagedBackup } from '@/services/backup/stage-backup';
+import {
+  discardBackup,
+  pickBackupFile,
+  stageBackup,
+  type StagedBackup,
+} from '@/services/backup/stage-backup';
 
 import { useJob, type Job } from './use-job';
 
@@ -14,6 +19,7 @@ type ImportStep = { name: 'choose' } | { name: 'review' | 'done'; summary: Backu
 
 export interface BackupImport extends Omit<Job, 'start'> {
   step: ImportStep;
+  isPicking: boolean;
   /** Picks and validates a file, then moves to `review`. */
   chooseFile(): Promise<void>;
   /** Replaces all data with the reviewed back-up. */
@@ -26,6 +32,7 @@ export function useBackupImport(): BackupImport {
   const services = useServices();
   const job = useJob(IMPORT_FAILURE_MESSAGE);
   const [step, setStep] = useState<ImportStep>({ name: 'choose' });
+  const [isPicking, setIsPicking] = useState(false);
   /** Set only during the review. From the confirmation on, `importBackup` owns the back-up. */
   const stagedBackup = useRef<StagedBackup | null>(null);
 
@@ -38,8 +45,13 @@ export function useBackupImport(): BackupImport {
   return {
     ...job,
     step,
+    isPicking,
     async chooseFile() {
-      const backup = await job.start(pickBackup);
+      const backup = await job.start(async (_, control) => {
+        setIsPicking(true);
+        const uri = await pickBackupFile(services).finally(() => setIsPicking(false));
+        return uri === null ? null : stageBackup(services, uri, control);
+      });
       if (backup === null) return;
       stagedBackup.current = backup;
       setStep({ name: 'review', summary: backup.summary });

@@ -3,7 +3,7 @@ import { reportProgress } from '@/services/job';
 
 import { useJob } from './use-job';
 
-const DELETE_FAILURE_MESSAGE = 'Your data could not be deleted and is unchanged. Try again.';
+const DELETE_FAILURE_MESSAGE = 'Your data could not be deleted. Try again.';
 
 export interface DataDeletion {
   isDeleting: boolean;

@@ -4,6 +4,9 @@ const TRY_ANOTHER_COPY = 'Try another copy, or an earlier back-up.';
 export const BACKUP_REFUSALS = {
   notZip: 'This is not a ZIP file. Choose the file that “Export back-up” made.',
   notBackup: 'This ZIP file is not a Jadewell back-up. Choose the file that “Export back-up” made.',
+  nestedZip: 'This ZIP file holds another ZIP file. Unpack it, then choose the file inside.',
+  unsupportedCompression:
+    'This ZIP file uses a kind of compression that Jadewell cannot read. Choose the file that “Export back-up” made.',
   severalBackups: 'This ZIP file holds more than one back-up. Choose a file with only one.',
   truncated:
     'This file is incomplete: its end is missing or damaged. Copy or download it again, then retry.',

@@ -83,6 +83,11 @@ function formatColumnList({ columnNames }: RecordTable): string {
   return columnNames.map((name) => `\`${name}\``).join(', ');
 }
 
+export function countRecordRows({ connection }: Database): number {
+  const counts = RECORD_TABLES.map(({ name }) => `(select count(*) from ${name})`);
+  return Number(connection.executeQuery(`select ${counts.join(' + ')}`).rows[0]?.[0]);
+}
+
 /** Yields the stored values of every row, in insertion order and in non-empty pages. */
 export function* readRowPages(
   { connection }: Database,

@@ -93,7 +93,7 @@ test('cancelling leaves no partial archive', async () => {
   const controller = new AbortController();
   const result = exportBackup(services, {
     signal: controller.signal,
-    onProgress: ({ fraction }) => fraction > 0 && controller.abort(),
+    onProgress: ({ label }) => label === 'Adding your documents' && controller.abort(),
   });
   await expect(result).rejects.toThrow(JobCancelledError);
   expect(listCacheFiles()).toEqual([]);

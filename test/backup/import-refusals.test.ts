@@ -16,6 +16,8 @@ import { readStoredData } from '../support/stored-data';
 import type { TestServices } from '../support/test-services';
 
 const CENTRAL_HEADER_SIGNATURE = Buffer.from('PK\x01\x02');
+const FLAGS_OFFSET = 8;
+const COMPRESSION_METHOD_OFFSET = 10;
 const COMPRESSED_SIZE_OFFSET = 20;
 const UNCOMPRESSED_SIZE_OFFSET = 24;
 
@@ -196,17 +198,17 @@ test('two back-ups in one ZIP are refused', async () => {
   );
 });
 
-test('a ZIP with a password is refused', async () => {
-  const copy = Buffer.from(zipSync(unzipSync(archive)));
-  const manifestHeaderOffset = copy.lastIndexOf(
-    CENTRAL_HEADER_SIGNATURE,
-    copy.lastIndexOf('manifest.json'),
-  );
-  const encryptionFlagOffset = manifestHeaderOffset + 8;
-  await expectRefusal(
-    flipByte(new Uint8Array(copy), encryptionFlagOffset),
-    BACKUP_REFUSALS.encrypted,
-  );
+test('a ZIP that holds the archive as a file is refused', async () => {
+  await expectRefusal(zipSync({ 'Jadewell-backup.zip': archive }), BACKUP_REFUSALS.nestedZip);
+});
+
+test.each([
+  ['a password', FLAGS_OFFSET, BACKUP_REFUSALS.encrypted],
+  ['Deflate64 compression', COMPRESSION_METHOD_OFFSET, BACKUP_REFUSALS.unsupportedCompression],
+])('a ZIP with %s is refused', async (_, fieldOffset, message) => {
+  const bytes = zipSync(unzipSync(archive));
+  const firstHeaderOffset = Buffer.from(bytes).indexOf(CENTRAL_HEADER_SIGNATURE);
+  await expectRefusal(flipByte(bytes, firstHeaderOffset + fieldOffset), message);
 });
 
 test('a read error is not reported as a damaged archive', async () => {

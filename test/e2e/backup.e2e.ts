@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import type { AppPage } from '../../dev/harness/app-page';
-import { chooseBackupFile, downloadBackup } from '../../dev/harness/backup-steps';
+import { deleteAllData, downloadBackup, openImportReview } from '../../dev/harness/backup-steps';
 import { testApp } from './support/test-app';
 
 function readRecordCounts(app: AppPage): Promise<string[]> {
@@ -16,15 +16,10 @@ testApp(
     assert.equal(expectedCounts.length, 6);
     const download = await downloadBackup(app);
     assert.equal(download.suggestedFilename(), 'Jadewell-backup-2027-01-21.zip');
-    assert.deepEqual(app.requestUrls, []);
+    await app.pressButton('Done');
 
-    await app.relaunch('/delete-data');
-    await app.typeText('Type DELETE to confirm', 'DELETE');
-    await app.pressButton('Delete everything');
-    await app.pressButton('I understand');
-
-    await app.relaunch('/backup/import');
-    await chooseBackupFile(app, await download.path());
+    await deleteAllData(app);
+    await openImportReview(app, await download.path());
     await app.pressButton('Import this back-up');
     await app.waitForText('Back-up imported');
     assert.deepEqual(app.requestUrls, []);

@@ -119,12 +119,15 @@ describe('import', () => {
     expect(readStoredData(target)).toEqual(readStoredData(source));
   });
 
-  test.each(['Cancel', 'Back'])('%s on the review removes the staged files', async (buttonName) => {
-    const target = await createTargetPhone();
-    await chooseFile(target, archive);
-    await pressButton(buttonName);
-    expect(target.files.listFileUris(target.files.cacheDirectory)).toEqual([]);
-  });
+  test.each(['Use another file', 'Back'])(
+    '%s on the review removes the staged files',
+    async (buttonName) => {
+      const target = await createTargetPhone();
+      await chooseFile(target, archive);
+      await pressButton(buttonName);
+      expect(target.files.listFileUris(target.files.cacheDirectory)).toEqual([]);
+    },
+  );
 
   test('a refused file shows its cause', async () => {
     await chooseFile(await createTargetPhone(), archive.slice(0, 5000));
@@ -137,6 +140,15 @@ describe('import', () => {
     target.sqlite.isWriteFailing = true;
     await runJob('Import this back-up');
     expect(screen.getByText('Your data on this phone is unchanged.')).toBeOnTheScreen();
+  });
+
+  test('a second tap while the picker opens does not cancel the import', async () => {
+    await renderApp(source, '/backup/import');
+    jest.spyOn(source.mediaPicker, 'pickFile').mockReturnValue(new Promise(() => undefined));
+    await pressButton('Choose a file');
+    await pressButton('Choose a file');
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+    expect(source.mediaPicker.pickFile).toHaveBeenCalledTimes(1);
   });
 
   test('closing the picker shows no error', async () => {

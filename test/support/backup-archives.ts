@@ -5,7 +5,7 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import type { Manifest } from '@/models/backup-format';
 import { exportBackup } from '@/services/backup/export-backup';
 import { importBackup } from '@/services/backup/import-backup';
-import { pickBackup, type StagedBackup } from '@/services/backup/stage-backup';
+import { pickBackupFile, stageBackup, type StagedBackup } from '@/services/backup/stage-backup';
 
 import { createJobControl } from './backup-data';
 import type { TestServices } from './test-services';
@@ -25,9 +25,9 @@ export async function stageArchive(
   name = 'Jadewell-backup-2027-01-21.zip',
 ): Promise<StagedBackup> {
   services.mediaPicker.queueFiles({ name, bytes });
-  const backup = await pickBackup(services, createJobControl());
-  if (backup === null) throw new Error('The picker returned no file.');
-  return backup;
+  const uri = await pickBackupFile(services);
+  if (uri === null) throw new Error('The picker returned no file.');
+  return stageBackup(services, uri, createJobControl());
 }
 
 export async function importArchive(

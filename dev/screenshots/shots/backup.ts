@@ -1,5 +1,5 @@
 import type { AppPage } from '../../harness/app-page';
-import { chooseBackupFile, downloadBackup } from '../../harness/backup-steps';
+import { deleteAllData, downloadBackup, openImportReview } from '../../harness/backup-steps';
 import type { Shot } from '../shot';
 
 const EXPORT_SCREEN = { scenario: 'typical', path: '/backup/export' } as const;
@@ -27,13 +27,16 @@ function stallFileMethod(
   );
 }
 
-/** Leads from the export screen to the review of its archive, a month later. */
-async function reviewBackup(app: AppPage, importPath = '/backup/import'): Promise<void> {
+/** Exports from the export screen and returns to Today a month later. Returns the archive's path. */
+async function exportMonthAgo(app: AppPage): Promise<string> {
   const archivePath = await (await downloadBackup(app)).path();
+  await app.pressButton('Done');
   await app.callPreview('setClock', '2027-02-20T10:00');
-  await app.relaunch(importPath);
-  await chooseBackupFile(app, archivePath);
-  await app.waitForText('Ready to import');
+  return archivePath;
+}
+
+async function reviewBackup(app: AppPage): Promise<void> {
+  await openImportReview(app, await exportMonthAgo(app));
 }
 
 async function confirmReplacement(app: AppPage): Promise<void> {
@@ -91,11 +94,15 @@ export const shots: Shot[] = [
       await app.waitForText('not a ZIP file');
     },
   },
-  { name: 'backup-import-review', ...EXPORT_SCREEN, steps: (app) => reviewBackup(app) },
+  { name: 'backup-import-review', ...EXPORT_SCREEN, steps: reviewBackup, isFullHeight: true },
   {
     name: 'backup-import-review-new-phone',
     ...EXPORT_SCREEN,
-    steps: (app) => reviewBackup(app, '/backup/import?scenario=empty&now=2027-02-20T10:00'),
+    async steps(app) {
+      const archivePath = await exportMonthAgo(app);
+      await deleteAllData(app);
+      await openImportReview(app, archivePath);
+    },
   },
   {
     name: 'backup-import-confirmation',

@@ -53,9 +53,11 @@ function indexEntries(zipEntries: ZipEntry[]): Map<string, ZipEntry> {
   const [manifestEntry, secondManifestEntry] = entries.filter(({ path }) =>
     `/${path}`.endsWith(`/${MANIFEST_PATH}`),
   );
-  if (!manifestEntry) throw new UserError(BACKUP_REFUSALS.notBackup);
+  if (!manifestEntry) {
+    const hasNestedZip = entries.some(({ path }) => /\.zip$/i.test(path));
+    throw new UserError(hasNestedZip ? BACKUP_REFUSALS.nestedZip : BACKUP_REFUSALS.notBackup);
+  }
   if (secondManifestEntry) throw new UserError(BACKUP_REFUSALS.severalBackups);
-  if (manifestEntry.isEncrypted) throw new UserError(BACKUP_REFUSALS.encrypted);
 
   const rootPath = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
   return new Map(
@@ -75,6 +77,8 @@ export async function openBackupArchive(
   async function readEntry(path: string): Promise<Uint8Array> {
     const entry = entriesByPath.get(path);
     if (!entry) throw new UserError(BACKUP_REFUSALS.missingEntry(path));
+    if (entry.isEncrypted) throw new UserError(BACKUP_REFUSALS.encrypted);
+    if (!entry.isCompressionSupported) throw new UserError(BACKUP_REFUSALS.unsupportedCompression);
     const bytes = await entry.readBytes();
     if (bytes === null) throw new UserError(BACKUP_REFUSALS.damagedEntry(path));
     return bytes;

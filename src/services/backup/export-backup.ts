@@ -22,7 +22,12 @@ import { getAttachmentUri, getExportDirectory } from '../file-paths';
 import { reportProgress, type JobControl } from '../job';
 import type { Services } from '../services';
 import { updateSettings } from '../settings';
-import { openValidSnapshot, summarizeBackup } from './snapshot';
+import {
+  openValidSnapshot,
+  ROW_CHECK_PROGRESS,
+  summarizeBackup,
+  type PageListener,
+} from './snapshot';
 import { createZipWriter } from './zip-writer';
 
 const INVALID_DATA_MESSAGE =
@@ -99,7 +104,7 @@ function planExport(services: Services, exportedAt: number): ExportPlan {
 async function checkPlan(
   services: Services,
   { sources, manifest, databaseBytes }: ExportPlan,
-  onPage: () => Promise<void>,
+  onPage: PageListener,
 ): Promise<BackupSummary> {
   assertWithinLimits([
     ...sources.map(({ sizeBytes }) => sizeBytes),
@@ -133,7 +138,9 @@ async function writeArchive(
     const addEntry = (path: string, bytes: Uint8Array, label: string): Promise<void> =>
       zip.addEntry(path, bytes, (byteCount) => {
         writtenBytes += byteCount;
-        return reportProgress(control, { label, fraction: Math.min(1, writtenBytes / totalBytes) });
+        const fraction =
+          ROW_CHECK_PROGRESS + ((1 - ROW_CHECK_PROGRESS) * writtenBytes) / totalBytes;
+        return reportProgress(control, { label, fraction: Math.min(1, fraction) });
       });
 
     const hashes: Manifest['files'] = {};
@@ -158,9 +165,12 @@ export async function exportBackup(
   control: JobControl,
 ): Promise<ExportedBackup> {
   const { clock, crypto, files } = services;
-  const reportChecking = (): Promise<void> =>
-    reportProgress(control, { label: 'Checking your records', fraction: 0 });
-  await reportChecking();
+  const reportChecking: PageListener = (fraction) =>
+    reportProgress(control, {
+      label: 'Checking your records',
+      fraction: ROW_CHECK_PROGRESS * fraction,
+    });
+  await reportChecking(0);
   const plan = await services.runExclusive(async () => planExport(services, clock.getTime()));
   const summary = await checkPlan(services, plan, reportChecking);
 

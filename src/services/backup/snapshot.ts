@@ -10,16 +10,21 @@ import {
 } from '@/storage/backup-repository';
 import { openDatabase, type Database } from '@/storage/database';
 import { getSchemaVersion, SCHEMA_VERSION } from '@/storage/migrate';
-import { readRowPages, RECORD_TABLES } from '@/storage/record-tables';
+import { countRecordRows, readRowPages, RECORD_TABLES } from '@/storage/record-tables';
 
 import { JobCancelledError } from '../job';
 import type { Services } from '../services';
 
+/** The part of a job's progress bar that checking the rows takes. */
+export const ROW_CHECK_PROGRESS = 0.25;
+
+/** Awaited with the fraction of rows checked so far. It may throw a `JobCancelledError`. */
+export type PageListener = (fraction: number) => Promise<void>;
+
 interface SnapshotOptions {
   /** The version of the app that wrote the snapshot. */
   appVersion: string;
-  /** Awaited between pages of rows. It may throw a `JobCancelledError`. */
-  onPage: () => Promise<void>;
+  onPage: PageListener;
 }
 
 /** Closes `connection` if it throws. */
@@ -40,14 +45,17 @@ function migrateSnapshot(connection: SqlConnection, appVersion: string): Databas
   return openDatabase(connection);
 }
 
-async function assertValidRows(snapshot: Database, onPage: () => Promise<void>): Promise<void> {
+async function assertValidRows(snapshot: Database, onPage: PageListener): Promise<void> {
   const orphanTableName = findOrphanTableName(snapshot);
+  const totalRowCount = countRecordRows(snapshot);
+  let checkedRowCount = 0;
   for (const table of RECORD_TABLES) {
     const refusal = new UserError(BACKUP_REFUSALS.invalidRecord(table.recordName));
     if (table.name === orphanTableName) throw refusal;
     for (const rows of readRowPages(snapshot, table)) {
       if (!rows.every(table.isValidRow)) throw refusal;
-      await onPage();
+      checkedRowCount += rows.length;
+      await onPage(checkedRowCount / totalRowCount);
     }
   }
 }

@@ -15,7 +15,7 @@ import { getStagingDirectory } from '../file-cleanup';
 import { reportProgress, type JobControl } from '../job';
 import type { Services } from '../services';
 import { openBackupArchive, parseJsonEntry, type BackupArchive } from './backup-archive';
-import { openValidSnapshot, summarizeBackup } from './snapshot';
+import { openValidSnapshot, ROW_CHECK_PROGRESS, summarizeBackup } from './snapshot';
 import { listZipEntries } from './zip-reader';
 
 /** A validated archive. Pass it to either `importBackup` or `discardBackup`, once. */
@@ -53,7 +53,7 @@ async function stageAttachments(
   );
   const getNewName = createFileRenamer(services);
   for (const [index, fileName] of fileNames.entries()) {
-    const fraction = index / fileNames.length;
+    const fraction = ROW_CHECK_PROGRESS + ((1 - ROW_CHECK_PROGRESS) * index) / fileNames.length;
     await reportProgress(control, { label: 'Checking the documents', fraction });
     const bytes = await archive.readVerifiedEntry(getAttachmentPath(fileName));
     services.files.writeBytes(`${directory}/${getNewName(fileName)}`, bytes);
@@ -76,7 +76,11 @@ async function stageArchive(
     await archive.readVerifiedEntry(DATABASE_PATH),
     {
       appVersion: archive.manifest.appVersion,
-      onPage: () => reportProgress(control, { label: 'Checking the records', fraction: 0 }),
+      onPage: (fraction) =>
+        reportProgress(control, {
+          label: 'Checking the records',
+          fraction: ROW_CHECK_PROGRESS * fraction,
+        }),
     },
   );
   try {
@@ -136,14 +140,10 @@ export async function stageBackup(
   }
 }
 
-/** Asks for a file and stages it. Resolves to null if none was picked. */
-export async function pickBackup(
-  services: Services,
-  control: JobControl,
-): Promise<StagedBackup | null> {
-  const result = await services.mediaPicker.pickFile();
-  const pickedFile = result.status === 'picked' ? result.files[0] : undefined;
-  return pickedFile ? stageBackup(services, pickedFile.uri, control) : null;
+/** Resolves to the URI of a copy of the picked file, or to null if none was picked. */
+export async function pickBackupFile({ mediaPicker }: Services): Promise<string | null> {
+  const result = await mediaPicker.pickFile();
+  return result.status === 'picked' ? (result.files[0]?.uri ?? null) : null;
 }
 
 export function discardBackup(services: Services, { snapshot, directory }: StagedBackup): void {

@@ -8,6 +8,8 @@ import type { FileReader } from '@/platform/file-store';
 
 /** "PK", with which every ZIP record begins. */
 const ZIP_SIGNATURE = [0x50, 0x4b];
+/** Stored and deflate. */
+const SUPPORTED_COMPRESSION_METHODS: unknown[] = [0, 8];
 const EMPTY_DEFLATE_STREAM = Uint8Array.of(0x03, 0x00);
 
 export interface ZipEntry {
@@ -17,6 +19,7 @@ export interface ZipEntry {
   sizeBytes: number;
   isDirectory: boolean;
   isEncrypted: boolean;
+  isCompressionSupported: boolean;
   /** Returns null if the entry is malformed. No checksum is verified. One call at a time. */
   readBytes(): Promise<Uint8Array | null>;
 }
@@ -76,6 +79,9 @@ export async function listZipEntries(file: FileReader, fileSize: number): Promis
       sizeBytes: entry.size,
       isDirectory: path.endsWith('/'),
       isEncrypted: entry.encrypted,
+      isCompressionSupported:
+        'compressionMethod' in entry &&
+        SUPPORTED_COMPRESSION_METHODS.includes(entry.compressionMethod),
       readBytes: () =>
         parseOrNull(async () => {
           const bytes = new Uint8Array(await entry.arrayBuffer());

@@ -69,7 +69,7 @@ export function ExportScreen({
                 <ListRow
                   icon="archive"
                   title="This is your only back-up"
-                  subtitle="iCloud and Google back-ups leave Jadewell out. Keep the file somewhere other than this phone."
+                  subtitle="iCloud and Google back-ups leave Jadewell out. Keep the file off this phone."
                 />
                 <ListRow
                   icon="warning"
@@ -83,7 +83,7 @@ export function ExportScreen({
             <EmptyState
               illustration={<BackupIllustration />}
               title="Nothing to back up yet"
-              message="Add a medicine or a record first. Moving from another phone? Import its back-up."
+              message="Add a medicine or a record first, or bring your records from another phone."
               action={{ label: 'Import back-up', icon: 'import', onPress: onImport }}
             />
           )

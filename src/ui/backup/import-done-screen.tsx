@@ -25,7 +25,7 @@ export function ImportDoneScreen({ summary, onOpenToday }: Props): ReactElement 
       <EmptyState
         illustration={<BackupIllustration badge="done" />}
         title="Back-up imported"
-        message={`Your records are as they were on ${exportTime}. Your plan continues from now.`}
+        message={`Your plan continues from now, with the records of ${exportTime}.`}
       />
       <RecordCountGrid counts={summary.counts} />
     </StackScreen>

@@ -38,27 +38,20 @@ export function ImportReviewScreen({
   const exportTime = formatDateTime(summary.exportedAt, formatter);
   const isPhoneEmpty = currentCounts !== undefined && !hasRecords(currentCounts);
 
-  const footer = progress ? (
-    <JobProgressView progress={progress} />
+  // The button is the footer's only one, so a second tap on it lands on the sheet's "Keep my data".
+  const button = isPhoneEmpty ? (
+    <Button label="Import this back-up" onPress={onConfirm} />
   ) : (
-    <>
-      {isPhoneEmpty ? (
-        <Button label="Import this back-up" onPress={onConfirm} />
-      ) : (
-        <Button
-          label="Replace my data"
-          variant="destructive"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      <Button label="Cancel" variant="neutral" onPress={onDecline} />
-    </>
+    <Button label="Replace my data" variant="destructive" onPress={() => setIsConfirming(true)} />
   );
   return (
-    <StackScreen title="Import back-up" footer={footer}>
+    <StackScreen
+      title="Import back-up"
+      footer={progress ? <JobProgressView progress={progress} /> : button}
+    >
       <Introduction
         illustration={<BackupIllustration badge="import" size={INTRODUCTION_ILLUSTRATION_SIZE} />}
-        title="Ready to import"
+        title={progress ? 'Importing your back-up' : 'Ready to import'}
         message={`Exported ${exportTime}`}
       />
       <MissingAttachmentBanner count={summary.missingAttachmentCount} />
@@ -72,9 +65,12 @@ export function ImportReviewScreen({
         tint="info"
         message="Doses due since the export will not count as missed."
       />
+      {!progress && (
+        <Button label="Use another file" variant="text" size="medium" onPress={onDecline} />
+      )}
       {isConfirming && (
         <ConfirmationSheet
-          title="Replace everything on this phone?"
+          title="Replace everything?"
           message={`Your records, documents and settings will be those of ${exportTime}. Anything that is only on this phone is deleted. This cannot be undone.`}
           confirmLabel="Replace everything"
           cancelLabel="Keep my data"

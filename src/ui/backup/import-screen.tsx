@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { JobProgress } from '@/models/job-progress';
 import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
-import { EmptyState } from '@/ui/components/empty-state';
 import { JobProgressView } from '@/ui/components/job-progress-view';
 import { ListGroup } from '@/ui/components/list-group';
 import { ListRow } from '@/ui/components/list-row';
@@ -14,6 +13,8 @@ import { ErrorIllustration } from '@/ui/illustrations/error-illustration';
 import { Introduction, INTRODUCTION_ILLUSTRATION_SIZE } from './introduction';
 
 interface Props {
+  /** True while the picker is open or copies the file. */
+  isPicking: boolean;
   progress: JobProgress | null;
   /** Why the last file was refused or could not be imported. */
   errorMessage: string | null;
@@ -22,21 +23,23 @@ interface Props {
 }
 
 export function ImportScreen({
+  isPicking,
   progress,
   errorMessage,
   onChooseFile,
   onCancel,
 }: Props): ReactElement {
-  const footer = progress ? (
-    <JobProgressView progress={progress} onCancel={onCancel} />
-  ) : (
-    <Button label="Choose a file" icon="import" onPress={onChooseFile} />
-  );
+  const footer =
+    progress && !isPicking ? (
+      <JobProgressView progress={progress} onCancel={onCancel} />
+    ) : (
+      <Button label="Choose a file" icon="import" isBusy={isPicking} onPress={onChooseFile} />
+    );
   return (
     <StackScreen title="Import back-up" footer={footer}>
       {errorMessage ? (
         <>
-          <EmptyState
+          <Introduction
             illustration={<ErrorIllustration />}
             title="Nothing was imported"
             message="Your data on this phone is unchanged."
@@ -50,7 +53,7 @@ export function ImportScreen({
               <BackupIllustration badge="import" size={INTRODUCTION_ILLUSTRATION_SIZE} />
             }
             title="Bring your records back"
-            message="From an old phone, or from an earlier day on this one."
+            message="From this phone or from an old one."
           />
           <ListGroup>
             <ListRow

@@ -1,69 +1,72 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
 import type { RecordCounts } from '@/models/record-counts';
 import { AppText } from '@/ui/components/app-text';
 import { ListGroup } from '@/ui/components/list-group';
+import { ListRow } from '@/ui/components/list-row';
 import { SPACING } from '@/ui/tokens/layout';
-import { COMPACT_MAX_SCALE } from '@/ui/tokens/typography';
 
 import { RECORD_KINDS } from './backup-text';
+
+/** The window width that the three columns need at the default text size. */
+const MIN_TABLE_WIDTH = 300;
 
 interface Props {
   currentCounts: RecordCounts;
   backupCounts: RecordCounts;
 }
 
-const NUMBER_CELL_PROPS = {
-  align: 'right',
-  tabular: true,
-  maxFontSizeMultiplier: COMPACT_MAX_SCALE,
-} as const;
-
 /** What is on the phone now beside what an import would replace it with. */
 export function RecordCountComparison({ currentCounts, backupCounts }: Props): ReactElement {
   const { formatNumber } = useFormatter();
-  return (
-    <ListGroup>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.name} />
-        <AppText {...NUMBER_CELL_PROPS} variant="caption" color="textMuted" style={styles.number}>
-          This phone
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_TABLE_WIDTH * fontScale;
+  const rows = RECORD_KINDS.map(({ key, plural }) => {
+    const currentCount = formatNumber(currentCounts[key]);
+    const backupCount = formatNumber(backupCounts[key]);
+    const comparison = `${currentCount} on this phone, ${backupCount} in the back-up`;
+    return isNarrow ? (
+      <ListRow key={key} title={plural} subtitle={comparison} />
+    ) : (
+      <View
+        key={key}
+        accessible
+        role="group"
+        aria-label={`${plural}: ${comparison}`}
+        style={styles.row}
+      >
+        <AppText style={styles.name}>{plural}</AppText>
+        <AppText tabular align="right" color="textMuted" style={styles.number}>
+          {currentCount}
         </AppText>
-        <AppText
-          {...NUMBER_CELL_PROPS}
-          variant="caption"
-          weight="semibold"
-          color="primary"
-          style={styles.number}
-        >
-          Back-up
+        <AppText tabular align="right" weight="semibold" style={styles.number}>
+          {backupCount}
         </AppText>
       </View>
-      {RECORD_KINDS.map(({ key, plural }) => {
-        const currentCount = formatNumber(currentCounts[key]);
-        const backupCount = formatNumber(backupCounts[key]);
-        return (
-          <View
-            key={key}
-            accessible
-            role="group"
-            aria-label={`${plural}: ${currentCount} on this phone, ${backupCount} in the back-up`}
-            style={styles.row}
+    );
+  });
+  return (
+    <ListGroup>
+      {!isNarrow && (
+        <View aria-hidden style={styles.row}>
+          <View style={styles.name} />
+          <AppText variant="caption" align="right" color="textMuted" style={styles.number}>
+            This phone
+          </AppText>
+          <AppText
+            variant="caption"
+            align="right"
+            weight="semibold"
+            color="primary"
+            style={styles.number}
           >
-            <AppText maxFontSizeMultiplier={COMPACT_MAX_SCALE} style={styles.name}>
-              {plural}
-            </AppText>
-            <AppText {...NUMBER_CELL_PROPS} color="textMuted" style={styles.number}>
-              {currentCount}
-            </AppText>
-            <AppText {...NUMBER_CELL_PROPS} weight="semibold" style={styles.number}>
-              {backupCount}
-            </AppText>
-          </View>
-        );
-      })}
+            Back-up
+          </AppText>
+        </View>
+      )}
+      {rows}
     </ListGroup>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter } from '@/hooks/use-session';
 import type { RecordCounts } from '@/models/record-counts';
 import { AppText } from '@/ui/components/app-text';
@@ -11,6 +12,7 @@ import { RECORD_KINDS } from './backup-text';
 
 export function RecordCountGrid({ counts }: { counts: RecordCounts }): ReactElement {
   const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <Card style={styles.grid}>
       {RECORD_KINDS.map(({ key, singular, plural }) => (
@@ -19,7 +21,7 @@ export function RecordCountGrid({ counts }: { counts: RecordCounts }): ReactElem
           accessible
           role="group"
           aria-label={formatter.formatCount(counts[key], singular, plural)}
-          style={styles.cell}
+          style={isNarrow ? styles.row : styles.cell}
         >
           <AppText variant="title" tabular>
             {formatter.formatNumber(counts[key])}
@@ -35,6 +37,12 @@ export function RecordCountGrid({ counts }: { counts: RecordCounts }): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  // Three to a row, and fewer once large text makes the labels wider.
   cell: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 });

@@ -8,13 +8,15 @@ import { ImportReviewScreen } from '@/ui/backup/import-review-screen';
 import { ImportScreen } from '@/ui/backup/import-screen';
 
 export default function BackupImportRoute(): ReactElement {
-  const { step, progress, errorMessage, chooseFile, cancel, confirm, decline } = useBackupImport();
+  const { step, isPicking, progress, errorMessage, chooseFile, cancel, confirm, decline } =
+    useBackupImport();
   const countsQuery = useRecordCounts();
 
   switch (step.name) {
     case 'choose':
       return (
         <ImportScreen
+          isPicking={isPicking}
           progress={progress}
           errorMessage={errorMessage}
           onChooseFile={() => void chooseFile()}
