@@ -36,7 +36,7 @@ export function formatStiffness(stiffnessKpa: number, formatter: Formatter): str
 }
 
 /** `231 dB/m` */
-export function formatCap(capDbm: number, formatter: Formatter): string {
+function formatCap(capDbm: number, formatter: Formatter): string {
   return `${formatter.formatNumber(capDbm)} ${CAP_UNIT}`;
 }
 

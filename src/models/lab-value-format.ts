@@ -6,7 +6,7 @@ export const BELOW_DETECTION_LABEL = 'Below detection';
 
 export type RangeFlag = 'high' | 'low';
 
-export const RANGE_ARROWS: Record<RangeFlag, string> = { high: '↑', low: '↓' };
+const RANGE_ARROWS: Record<RangeFlag, string> = { high: '↑', low: '↓' };
 
 type ValueFields = Pick<
   LabValue,

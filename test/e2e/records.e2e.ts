@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 
 import type { AppPage } from '../../dev/harness/app-page';
+import { joinPageTexts, readPdfPages } from './support/read-pdf';
 import { testApp } from './support/test-app';
 
 const DOCUMENTS_PATH = '/records?segment=documents';
@@ -70,5 +72,64 @@ testApp(
     await app.pressButton('21 Jan 2027, 7 values');
 
     for (const text of ['<20 IU/mL', '14.2 µmol/L', '3.0 ng/mL']) await app.waitForText(text);
+  },
+);
+
+async function enterLabResult(app: AppPage): Promise<void> {
+  await app.pressButton('Add lab result');
+  await app.pressButton(/^Date/);
+  await app.pickValue('2026-12-14');
+  await app.typeText('Lab', 'St Mary <East>');
+  await app.typeText('HBV DNA value', '>1.7E8');
+  await app.typeText('ALT value', '44');
+  await app.pressButton('ALT: Add range');
+  await app.typeText('ALT low limit (U/L)', '7');
+  await app.typeText('ALT high limit (U/L)', '40');
+  await app.typeText('Total bilirubin value', '1,0');
+  await app.pressButton(/^Total bilirubin unit/);
+  await app.pressControl('radio', 'mg/dL');
+  await app.callPreview('queueSampleFiles', ['labSheet']);
+  await app.pressButton('Add photo or file');
+  await app.pressButton(/^Take a photo/);
+  await app.page.getByRole('button', { name: 'Photo, document 1 of 1' }).waitFor();
+  await app.pressButton('Save result');
+}
+
+async function enterElastography(app: AppPage): Promise<void> {
+  await app.pressControl('radio', 'Imaging');
+  await app.pressButton('Add examination');
+  await app.pressControl('radio', 'Elastography');
+  await app.typeText('Stiffness (kPa)', '6,4');
+  await app.typeText('CAP (dB/m)', '231');
+  await app.typeText('Key findings', 'IQR 12% & fasting');
+  await app.pressButton('Save examination');
+}
+
+async function exportPdfText(app: AppPage): Promise<string> {
+  await app.relaunch('/export');
+  await app.pressButton('Generate PDF');
+  await app.waitForText(/Page 1 of \d+/);
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton('Share PDF'),
+  ]);
+  return joinPageTexts(await readPdfPages(new Uint8Array(await readFile(await download.path()))));
+}
+
+testApp(
+  'entries made on the Records screens appear in the exported PDF',
+  { scenario: 'empty', path: '/records' },
+  async (app) => {
+    await enterLabResult(app);
+    await enterElastography(app);
+
+    const text = await exportPdfText(app);
+
+    assert.match(
+      text,
+      /All lab results.*mg\/dL.*14 Dec 2026 St Mary <East> >1\.7E8 44 ↑ 7–40 1\.0/,
+    );
+    assert.match(text, /21 Jan 2027 · Elastography · 6\.4 kPa · CAP 231 dB\/m IQR 12% & fasting/);
+    assert.match(text, /Attachment 1 · Lab result · St Mary <East> · 14 Dec 2026/);
   },
 );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { LabValue, Marker } from '@/models/lab-result';
 import { addDaysToDate } from '@/models/local-date';
