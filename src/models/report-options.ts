@@ -32,7 +32,7 @@ export function getRecentRange(today: LocalDate, monthCount: number): DateRange 
   return { from: addDaysToDate(addMonthsToDate(today, -monthCount), 1), to: today };
 }
 
-export function getRangeError({ from, to }: DateRange): string | null {
+function getRangeError({ from, to }: DateRange): string | null {
   return from > to ? 'The From date is after the To date. Change one of them.' : null;
 }
 

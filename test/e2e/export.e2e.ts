@@ -53,6 +53,9 @@ testApp(
     await app.pressControl('radio', 'Year');
     await app.pressButton('Previous year');
 
-    assert.match(await app.page.locator('body').innerText(), new RegExp(`${percent}[^%]*${ratio}`));
+    assert.match(
+      await app.page.locator('body').innerText(),
+      new RegExp(`${ratio} doses taken\\s+${percent}`),
+    );
   },
 );
