@@ -1,4 +1,5 @@
 import { DOSE_STATES, type DoseState } from './dose';
+import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
 
 export type DoseCounts = Record<DoseState, number>;
@@ -49,4 +50,17 @@ export function getDayStatus(counts: DayCounts | undefined, today: LocalDate): D
   const { takenCount, finalCount } = calculateAdherence(counts);
   if (takenCount === finalCount) return 'met';
   return takenCount > 0 ? 'partial' : 'missed';
+}
+
+/** `81 of 87 doses` */
+export function formatDoseRatio(
+  { takenCount, finalCount }: Adherence,
+  formatter: Formatter,
+): string {
+  return `${formatter.formatNumber(takenCount)} of ${formatter.formatCount(finalCount, 'dose')}`;
+}
+
+export function describeAdherence(adherence: Adherence, formatter: Formatter): string {
+  if (adherence.percent === null) return 'Adherence: no doses recorded';
+  return `Adherence ${formatPercent(adherence)}, ${formatDoseRatio(adherence, formatter)}`;
 }

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { cleanUpAtLaunch } from '@/services/file-cleanup';
+import { syncDoses } from '@/services/sync-schedule';
 import { FailureScreen } from '@/ui/components/failure-screen';
 import { FONT_ASSETS } from '@/ui/tokens/font-assets';
 
@@ -20,6 +21,8 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
     services.initialize().then(
       () => {
         cleanUpAtLaunch(services);
+        // Otherwise Today's first frame would show the doses as of the last launch.
+        syncDoses(services);
         setStatus('ready');
       },
       (error: unknown) => {

@@ -7,24 +7,15 @@ import { getScheduleTime } from './schedule-time';
 import type { Services } from './services';
 import { syncNotifications, type SyncMode } from './sync-notifications';
 
-function syncDoses(services: Services): boolean {
-  const database = services.getDatabase();
-  const hasWritten = database.transaction(() =>
-    advanceSchedule(services, getScheduleTime(services)),
-  );
-  if (hasWritten) publishChange(services, 'schedule');
-  return true;
-}
-
-async function runSyncStep(
-  services: Services,
-  operation: string,
-  step: () => boolean | Promise<boolean>,
-): Promise<boolean> {
+/** The synchronous half of `syncSchedule`. Returns false, after logging, if it failed. */
+export function syncDoses(services: Services): boolean {
   try {
-    return await step();
+    const time = getScheduleTime(services);
+    const hasWritten = services.getDatabase().transaction(() => advanceSchedule(services, time));
+    if (hasWritten) publishChange(services, 'schedule');
+    return true;
   } catch (error) {
-    services.logger.logError(operation, error);
+    services.logger.logError('syncDoses', error);
     return false;
   }
 }
@@ -35,10 +26,13 @@ async function runSyncStep(
  */
 export function syncSchedule(services: Services, mode: SyncMode = 'diff'): Promise<void> {
   return services.runExclusive(async () => {
-    const hasSyncedDoses = await runSyncStep(services, 'syncDoses', () => syncDoses(services));
+    const hasSyncedDoses = syncDoses(services);
     // Existing doses keep their reminders even when new ones could not be stored.
-    const hasSyncedNotifications = await runSyncStep(services, 'syncNotifications', () =>
-      syncNotifications(services, mode),
+    const hasSyncedNotifications = await syncNotifications(services, mode).catch(
+      (error: unknown) => {
+        services.logger.logError('syncNotifications', error);
+        return false;
+      },
     );
     services.reminderStore.setState({ hasSyncFailed: !(hasSyncedDoses && hasSyncedNotifications) });
   });

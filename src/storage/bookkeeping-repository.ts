@@ -10,7 +10,7 @@ const RESPONSE_RETENTION_MS = 60 * DAY_MS;
 export type MetadataKey =
   /** The dose day of the last notification action that arrived too late to be recorded. */
   | 'expiredActionDate'
-  /** Settings from an imported back-up, as JSON, until they are copied to the key-value store. */
+  /** The settings that an import or delete-all committed, as JSON, until they are copied to the key-value store. */
   | 'importedSettings';
 
 export function isResponseHandled(database: Database, key: string): boolean {

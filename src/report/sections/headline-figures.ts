@@ -1,11 +1,15 @@
-import { calculateAdherence, formatPercent, sumDoseCounts } from '@/models/adherence';
+import {
+  calculateAdherence,
+  formatPercent,
+  sumDoseCounts,
+  formatDoseRatio,
+} from '@/models/adherence';
 import type { Formatter } from '@/models/formatter';
 import { formatStiffness, type ImagingExam } from '@/models/imaging-exam';
 import type { LabResult, Marker } from '@/models/lab-result';
 import { listMarkerReadings } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import type { ReportAdherence, ReportData } from '@/models/report-data';
-import { formatDoseRatio } from '@/ui/trends/adherence-text';
 
 import { renderDetail } from '../blocks';
 import { html, type HtmlContent } from '../html';

@@ -8,6 +8,7 @@ import { Button } from '@/ui/components/button';
 import { FieldError } from '@/ui/components/field';
 import { ListGroup } from '@/ui/components/list-group';
 import { ListRow } from '@/ui/components/list-row';
+import { KEYBOARD_CLEARANCE } from '@/ui/components/form-screen';
 import { SCREEN_CONTENT_STYLE } from '@/ui/components/screen-body';
 import { StackScreen } from '@/ui/components/stack-screen';
 import { TextField } from '@/ui/components/text-field';
@@ -16,9 +17,6 @@ import { DeleteIllustration } from '@/ui/illustrations/delete-illustration';
 import { formatLastBackup } from './backup-text';
 import { Introduction, INTRODUCTION_ILLUSTRATION_SIZE } from './introduction';
 import { RecordCountGrid } from './record-count-grid';
-
-/** The footer and the field's error, between the caret and the keyboard. */
-const KEYBOARD_CLEARANCE = 128;
 
 interface Props {
   /** Undefined if the records could not be counted. They can be deleted all the same. */

@@ -14,7 +14,7 @@ import { SCREEN_CONTENT_STYLE } from './screen-body';
 import { StackScreen } from './stack-screen';
 
 /** The footer, and room for the focused field's error, between the caret and the keyboard. */
-const KEYBOARD_CLEARANCE = 128;
+export const KEYBOARD_CLEARANCE = 128;
 
 interface Props {
   title: string;

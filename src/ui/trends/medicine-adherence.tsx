@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
-import { calculateAdherence, formatPercent } from '@/models/adherence';
+import {
+  calculateAdherence,
+  describeAdherence,
+  formatDoseRatio,
+  formatPercent,
+} from '@/models/adherence';
 import type { Trends } from '@/models/trends';
 import { AppText } from '@/ui/components/app-text';
 import { ListGroup } from '@/ui/components/list-group';
 import { ListRow } from '@/ui/components/list-row';
 import { SectionHeading } from '@/ui/components/section-heading';
 import { MedicineGlyph } from '@/ui/doses/medicine-glyph';
-
-import { describeAdherence, formatDoseRatio } from './adherence-text';
 
 /** The pooled figure can hide one medicine that is always missed, so each has its own. */
 export function MedicineAdherence({ medicines }: Pick<Trends, 'medicines'>): ReactElement | null {

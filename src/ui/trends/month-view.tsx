@@ -2,7 +2,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
-import { calculateAdherence, formatPercent, sumDoseCounts } from '@/models/adherence';
+import {
+  calculateAdherence,
+  describeAdherence,
+  formatDoseRatio,
+  formatPercent,
+  sumDoseCounts,
+} from '@/models/adherence';
 import type { LocalDate } from '@/models/local-date';
 import { getPeriodRange, type Trends } from '@/models/trends';
 import { AppText } from '@/ui/components/app-text';
@@ -11,7 +17,6 @@ import { DayCalendar } from '@/ui/doses/day-calendar';
 import { DayDetail } from '@/ui/doses/day-detail';
 import { SPACING } from '@/ui/tokens/layout';
 
-import { describeAdherence, formatDoseRatio } from './adherence-text';
 import { listStateSeries } from './count-series';
 import { SeriesLegend } from './series-legend';
 

@@ -2,13 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
-import { calculateAdherence, formatPercent, sumDoseCounts } from '@/models/adherence';
+import {
+  calculateAdherence,
+  describeAdherence,
+  formatDoseRatio,
+  formatPercent,
+  sumDoseCounts,
+} from '@/models/adherence';
 import { sumCountsByMonth, type Trends } from '@/models/trends';
 import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
 import { SPACING } from '@/ui/tokens/layout';
 
-import { describeAdherence, formatDoseRatio } from './adherence-text';
 import { listYearSeries } from './count-series';
 import { MonthBars } from './month-bars';
 import { SeriesDonut } from './series-donut';
