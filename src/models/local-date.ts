@@ -19,7 +19,7 @@ function padNumber(value: number, length = 2): string {
   return String(value).padStart(length, '0');
 }
 
-export function createLocalDate(year: number, month: number, day: number): LocalDate {
+function createLocalDate(year: number, month: number, day: number): LocalDate {
   return `${padNumber(year, 4)}-${padNumber(month)}-${padNumber(day)}`;
 }
 

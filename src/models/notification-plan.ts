@@ -23,7 +23,7 @@ import {
 import type { Settings } from './settings';
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 60;
+const MAX_SCHEDULED_NOTIFICATIONS = 60;
 const REFILL_NOTICE_COUNT = 3;
 const CHECKUP_REMINDER_TIME = '09:00';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DOSE_STATES, type Dose } from '@/models/dose';
 import { getDoseDate } from '@/models/dose-day';

@@ -13,7 +13,7 @@ import {
 export type TestServices = Services & FakePlatform;
 
 /** A Thursday. */
-export const DEFAULT_NOW = '2027-01-21 07:00';
+const DEFAULT_NOW = '2027-01-21 07:00';
 
 /** Parses `YYYY-MM-DD HH:mm` in the process's time zone. */
 export function parseDateTime(dateTime: string): number {
