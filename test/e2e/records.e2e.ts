@@ -75,6 +75,22 @@ testApp(
   },
 );
 
+testApp(
+  'a double tap zooms the photo in the viewer',
+  { scenario: 'typical', path: DOCUMENTS_PATH },
+  async (app) => {
+    await app.pressButton(/^Lab sheet/);
+    const photo = app.page.getByRole('img', { name: 'Lab sheet, full size' }).first();
+    const getWidth = async (): Promise<number> => (await photo.boundingBox())?.width ?? NaN;
+    const fittedWidth = await getWidth();
+
+    await photo.dblclick({ delay: 30 });
+    await app.waitUntilSettled();
+
+    assert.ok((await getWidth()) > 2 * fittedWidth);
+  },
+);
+
 async function enterLabResult(app: AppPage): Promise<void> {
   await app.pressButton('Add lab result');
   await app.pressButton(/^Date/);

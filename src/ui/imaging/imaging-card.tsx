@@ -13,12 +13,13 @@ import { Touchable } from '@/ui/components/touchable';
 import { AttachmentThumbnail } from '@/ui/documents/attachment-thumbnail';
 import { IMAGING_ICONS } from '@/ui/records/entry-icons';
 import { SPACING } from '@/ui/tokens/layout';
-import { TEXT_VARIANTS } from '@/ui/tokens/typography';
 
 import { MeasurementTiles } from './measurement-tiles';
 
 const MAX_THUMBNAIL_COUNT = 3;
 const THUMBNAIL_SIZE = 56;
+/** Keeps "Elastography" on one line on a phone 320 points wide. */
+const TITLE_MAX_SCALE = 1.5;
 
 interface Props {
   exam: WithAttachments<ImagingExam>;
@@ -43,7 +44,7 @@ export function ImagingCard({ exam, onPress }: Props): ReactElement {
         <View style={styles.header}>
           <IconTile icon={IMAGING_ICONS[type]} tint="info" size="large" />
           <View style={styles.titles}>
-            <AppText variant="headline" maxFontSizeMultiplier={TEXT_VARIANTS.title.maxScale}>
+            <AppText variant="headline" maxFontSizeMultiplier={TITLE_MAX_SCALE}>
               {IMAGING_TYPE_LABELS[type]}
             </AppText>
             <AppText variant="caption" color="textMuted">

@@ -8,13 +8,13 @@ import { loadDocuments } from '@/services/attachments';
 import { loadImagingExams } from '@/services/imaging-exams';
 import { loadLabOverview } from '@/services/lab-results';
 import { IconButton } from '@/ui/components/icon-button';
-import { QueryView } from '@/ui/components/query-view';
 import { SegmentedControl } from '@/ui/components/segmented-control';
 import { TabScreen } from '@/ui/components/tab-screen';
 import { AddDocumentSheet } from '@/ui/documents/add-document-sheet';
 import { DocumentGrid } from '@/ui/documents/document-grid';
 import { ImagingList } from '@/ui/imaging/imaging-list';
 import { LabOverviewList } from '@/ui/labs/lab-overview-list';
+import { ListQueryView } from '@/ui/records/list-query-view';
 import { COMPACT_MAX_SCALE } from '@/ui/tokens/typography';
 
 interface SegmentProps {
@@ -24,7 +24,7 @@ interface SegmentProps {
 function LabSegment({ onAdd }: SegmentProps): ReactElement {
   const query = useDataQuery(['records', 'labOverview'], loadLabOverview);
   return (
-    <QueryView query={query} errorTitle="Your lab results could not be loaded">
+    <ListQueryView query={query} errorTitle="Your lab results could not be loaded">
       {(overview) => (
         <LabOverviewList
           overview={overview}
@@ -33,25 +33,25 @@ function LabSegment({ onAdd }: SegmentProps): ReactElement {
           onOpenResult={(id) => router.push(`/lab/${id}`)}
         />
       )}
-    </QueryView>
+    </ListQueryView>
   );
 }
 
 function ImagingSegment({ onAdd }: SegmentProps): ReactElement {
   const query = useDataQuery(['records', 'imagingExams'], loadImagingExams);
   return (
-    <QueryView query={query} errorTitle="Your imaging could not be loaded">
+    <ListQueryView query={query} errorTitle="Your imaging could not be loaded">
       {(exams) => (
         <ImagingList exams={exams} onAdd={onAdd} onOpen={(id) => router.push(`/imaging/${id}`)} />
       )}
-    </QueryView>
+    </ListQueryView>
   );
 }
 
 function DocumentSegment({ onAdd }: SegmentProps): ReactElement {
   const query = useDataQuery(['records', 'documents'], loadDocuments);
   return (
-    <QueryView query={query} errorTitle="Your documents could not be loaded">
+    <ListQueryView query={query} errorTitle="Your documents could not be loaded">
       {(documents) => (
         <DocumentGrid
           documents={documents}
@@ -59,7 +59,7 @@ function DocumentSegment({ onAdd }: SegmentProps): ReactElement {
           onOpen={(id) => router.push(`/document/${id}`)}
         />
       )}
-    </QueryView>
+    </ListQueryView>
   );
 }
 

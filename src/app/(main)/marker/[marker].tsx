@@ -5,9 +5,9 @@ import { useDataQuery } from '@/hooks/use-data-query';
 import { MARKERS, type Marker } from '@/models/lab-result';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import { loadMarkerReadings } from '@/services/lab-results';
-import { QueryView } from '@/ui/components/query-view';
 import { StackScreen } from '@/ui/components/stack-screen';
 import { MarkerHistory } from '@/ui/labs/marker-history';
+import { ListQueryView } from '@/ui/records/list-query-view';
 
 function MarkerScreen({ marker }: { marker: Marker }): ReactElement {
   const query = useDataQuery(['records', 'markerReadings', marker], (services) =>
@@ -15,7 +15,7 @@ function MarkerScreen({ marker }: { marker: Marker }): ReactElement {
   );
   return (
     <StackScreen title={MARKER_DEFINITIONS[marker].label} isScrollable={false}>
-      <QueryView query={query} errorTitle="This chart could not be loaded">
+      <ListQueryView query={query} errorTitle="This chart could not be loaded">
         {(readings) => (
           <MarkerHistory
             marker={marker}
@@ -24,7 +24,7 @@ function MarkerScreen({ marker }: { marker: Marker }): ReactElement {
             onOpenResult={(id) => router.push(`/lab/${id}`)}
           />
         )}
-      </QueryView>
+      </ListQueryView>
     </StackScreen>
   );
 }
