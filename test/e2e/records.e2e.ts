@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 
 import type { AppPage } from '../../dev/harness/app-page';
-import { joinPageTexts, readPdfPages } from './support/read-pdf';
+import { generateAndSharePdf } from './support/report-steps';
 import { testApp } from './support/test-app';
 
 const DOCUMENTS_PATH = '/records?segment=documents';
@@ -121,17 +120,6 @@ async function enterElastography(app: AppPage): Promise<void> {
   await app.pressButton('Save examination');
 }
 
-async function exportPdfText(app: AppPage): Promise<string> {
-  await app.relaunch('/export');
-  await app.pressButton('Generate PDF');
-  await app.waitForText(/Page 1 of \d+/);
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.pressButton('Share PDF'),
-  ]);
-  return joinPageTexts(await readPdfPages(new Uint8Array(await readFile(await download.path()))));
-}
-
 testApp(
   'entries made on the Records screens appear in the exported PDF',
   { scenario: 'empty', path: '/records' },
@@ -139,7 +127,8 @@ testApp(
     await enterLabResult(app);
     await enterElastography(app);
 
-    const text = await exportPdfText(app);
+    await app.relaunch('/export');
+    const { text } = await generateAndSharePdf(app);
 
     assert.match(
       text,
