@@ -5,12 +5,21 @@ import type { LabResult } from '@/models/lab-result';
 import type { DocumentDetail, WithAttachments } from '@/models/record-views';
 import { loadDocument } from '@/services/attachments';
 import { loadImagingExam } from '@/services/imaging-exams';
-import { loadLabHistory } from '@/services/lab-results';
+import { loadLabHistory, loadLabResult } from '@/services/lab-results';
 
 import { useDataQuery } from './use-data-query';
 
-export function useLabHistory(): UseQueryResult<LabResult[]> {
-  return useDataQuery(['records', 'labHistory'], loadLabHistory);
+interface LabFormData {
+  /** The result with the requested id, or null. */
+  result: LabResult | null;
+  history: LabResult[];
+}
+
+export function useLabFormData(resultId = ''): UseQueryResult<LabFormData> {
+  return useDataQuery(['records', 'labFormData', resultId], (services) => ({
+    result: loadLabResult(services, resultId),
+    history: loadLabHistory(services),
+  }));
 }
 
 export function useImagingExam(id: string): UseQueryResult<WithAttachments<ImagingExam> | null> {

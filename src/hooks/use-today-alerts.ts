@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 
-import type { LocalDate } from '@/models/local-date';
 import type { ReminderProblem } from '@/models/reminder-problem';
 import { dismissExpiredAction } from '@/services/notification-responses';
 import type { BannerProps } from '@/ui/components/banner';
 
 import { useReminderActions } from './use-reminder-actions';
 import { useReminderStatus } from './use-reminder-status';
-import { useFormatter } from './use-session';
+import { useFormatter, useSession } from './use-session';
 import { useWrite } from './use-write';
 
 const REMINDERS_OFF_BANNER: BannerProps = {
@@ -30,9 +29,10 @@ const BANNERS_BY_PROBLEM: Record<ReminderProblem, BannerProps> = {
 };
 
 /** Returns banners for the most severe reminder problem and for an action that came too late. */
-export function useTodayAlerts(expiredActionDate: LocalDate | null): BannerProps[] {
+export function useTodayAlerts(): BannerProps[] {
   const formatter = useFormatter();
   const runWrite = useWrite();
+  const expiredActionDate = useSession(({ overview }) => overview?.expiredActionDate ?? null);
   const [problem] = useReminderStatus().problems;
   const { fixProblem } = useReminderActions();
 

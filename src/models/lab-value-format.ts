@@ -78,14 +78,15 @@ export function getRangeArrow(labValue: ValueFields & RangeFields): string | nul
   return flag && RANGE_ARROWS[flag];
 }
 
-/** `44 U/L ↑` */
+/** `44 U/L ↑`, or `44 ↑` in the `bare` style. The arrow follows a no-break space. */
 export function formatFlaggedValue(
   labValue: ValueFields & RangeFields,
   formatter: Formatter,
+  style: 'bare' | 'withUnit' = 'withUnit',
 ): string {
-  return [formatLabValueWithUnit(labValue, formatter), getRangeArrow(labValue)]
-    .filter(Boolean)
-    .join(' ');
+  const text = (style === 'bare' ? formatLabValue : formatLabValueWithUnit)(labValue, formatter);
+  const arrow = getRangeArrow(labValue);
+  return arrow === null ? text : `${text}\u00A0${arrow}`;
 }
 
 /** `Below detection` for a value such as `<20`, else `Range 7–40`, else null. */

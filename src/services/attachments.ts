@@ -6,7 +6,6 @@ import {
   deleteAttachmentRow,
   findAttachment,
   listAttachments,
-  listAttachmentsByOwnerType,
   listEntryAttachments,
   listLinkableEntries,
   updateAttachmentRow,
@@ -23,25 +22,27 @@ export function createOwnerFields(
   return { ownerType: entry?.type ?? 'none', ownerId: entry?.id ?? null };
 }
 
-/** Returns `entries`, which are all of `type`, each with its attachments. */
+/** Returns `entries`, each with its attachments. */
 export function addEntryAttachments<Entry extends { id: string }>(
   database: Database,
-  type: EntryReference['type'],
   entries: Entry[],
 ): WithAttachments<Entry>[] {
-  const groups = groupBy(listAttachmentsByOwnerType(database, type), ({ ownerId }) => ownerId);
+  const entryIds = entries.map(({ id }) => id);
+  const groups = groupBy(listEntryAttachments(database, entryIds), ({ ownerId }) => ownerId);
   return entries.map((entry) => ({ ...entry, attachments: groups.get(entry.id) ?? [] }));
 }
 
-export function loadDocuments(services: Services): DatedAttachment[] {
-  return listAttachments(services.getDatabase());
+export function loadDocuments(services: Services, limit?: number): DatedAttachment[] {
+  return listAttachments(services.getDatabase(), undefined, limit);
 }
 
 export function loadDocument(services: Services, id: string): DocumentDetail | null {
   const database = services.getDatabase();
   const document = findAttachment(database, id);
   if (!document) return null;
-  const siblings = document.entry ? listEntryAttachments(database, document.entry.id) : [document];
+  const siblings = document.entry
+    ? listEntryAttachments(database, [document.entry.id])
+    : [document];
   return { document, siblingIds: siblings.map((sibling) => sibling.id) };
 }
 

@@ -12,10 +12,13 @@ import { addEntryAttachments, linkStagedAttachments } from './attachments';
 import { commitWrite } from './changes';
 import type { Services } from './services';
 
-/** Returns every exam, newest first. */
-export function loadImagingExams(services: Services): WithAttachments<ImagingExam>[] {
+/** Returns the exams newest first. */
+export function loadImagingExams(
+  services: Services,
+  limit?: number,
+): WithAttachments<ImagingExam>[] {
   const database = services.getDatabase();
-  return addEntryAttachments(database, 'imaging', listImagingExams(database));
+  return addEntryAttachments(database, listImagingExams(database, undefined, limit));
 }
 
 export function loadImagingExam(
@@ -24,7 +27,7 @@ export function loadImagingExam(
 ): WithAttachments<ImagingExam> | null {
   const database = services.getDatabase();
   const exam = findImagingExam(database, id);
-  return exam ? { ...exam, attachments: listEntryAttachments(database, id) } : null;
+  return exam ? { ...exam, attachments: listEntryAttachments(database, [id]) } : null;
 }
 
 /** Replaces the exam `existingId`, or adds one. Returns its id. */

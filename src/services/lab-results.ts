@@ -5,9 +5,9 @@ import { listEntryAttachments, unlinkEntryAttachments } from '@/storage/attachme
 import {
   deleteLabResultRow,
   findLabResult,
-  listLabResults,
   listLabSummaries,
   listReadings,
+  listRecentLabResults,
   upsertLabResult,
 } from '@/storage/lab-repository';
 
@@ -17,21 +17,22 @@ import type { Services } from './services';
 
 const TILE_MARKERS: Marker[] = ['HBV_DNA', 'ALT', 'AST', 'AFP', 'TBIL', 'ALB', 'GGT'];
 const SPARKLINE_READING_COUNT = 8;
+const PREFILL_RESULT_COUNT = 150;
 
-export function loadLabOverview(services: Services): LabOverview {
+export function loadLabOverview(services: Services, limit?: number): LabOverview {
   const database = services.getDatabase();
   return {
     recentSeries: TILE_MARKERS.flatMap((marker) => {
       const readings = listReadings(database, marker, SPARKLINE_READING_COUNT);
       return buildReadingSeries(readings, marker).slice(0, 1);
     }),
-    results: addEntryAttachments(database, 'lab', listLabSummaries(database)),
+    results: addEntryAttachments(database, listLabSummaries(database, limit)),
   };
 }
 
-/** Returns every result, newest first. */
+/** Returns the results that the form takes lab names, units and ranges from, newest first. */
 export function loadLabHistory(services: Services): LabResult[] {
-  return listLabResults(services.getDatabase());
+  return listRecentLabResults(services.getDatabase(), PREFILL_RESULT_COUNT);
 }
 
 /** Returns the values of `marker`, newest first. */
@@ -42,7 +43,7 @@ export function loadMarkerReadings(services: Services, marker: Marker): MarkerRe
 export function loadLabResult(services: Services, id: string): WithAttachments<LabResult> | null {
   const database = services.getDatabase();
   const result = findLabResult(database, id);
-  return result ? { ...result, attachments: listEntryAttachments(database, id) } : null;
+  return result ? { ...result, attachments: listEntryAttachments(database, [id]) } : null;
 }
 
 /** Replaces the result `existingId`, or adds one. Returns its id. */

@@ -5,6 +5,7 @@ import type { DoseState } from '@/models/dose';
 import type { DateRange, LocalDate } from '@/models/local-date';
 
 import type { Database } from './database';
+import { readRows } from './read-rows';
 import { doseDays, doses } from './schema/doses';
 import { medicines } from './schema/medicines';
 
@@ -14,12 +15,12 @@ const isDayUnmet = sql`pending = 0 and skipped + missed > 0`;
 
 /** Returns one row for each day in the range that has doses, in chronological order. */
 export function listDayCounts(database: Database, { from, to }: DateRange): DayCounts[] {
-  return database
+  const query = database
     .select()
     .from(doseDays)
     .where(between(doseDays.date, from, to))
-    .orderBy(doseDays.date)
-    .all();
+    .orderBy(doseDays.date);
+  return readRows(doseDays, query);
 }
 
 /** Returns one row for each medicine, deleted ones included, even if all its counts are 0. */

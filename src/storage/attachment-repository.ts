@@ -1,29 +1,35 @@
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Attachment, DatedAttachment, LinkedEntry } from '@/models/attachment';
 import { IMAGING_TYPE_LABELS } from '@/models/imaging-exam';
-import { toLocalDate, type DateRange } from '@/models/local-date';
+import { toLocalDate, type DateRange, type LocalDate } from '@/models/local-date';
 
 import type { Database } from './database';
+import { createRangeFilter } from './date-range-filter';
+import { NO_LIMIT } from './query-options';
+import { readRows } from './read-rows';
 import { attachments, imagingExams, labResults } from './schema/records';
+
+/** The row id breaks ties, so that pages picked together keep their order. */
+const ADDED_ORDER = [attachments.takenAt, sql`rowid`];
 
 function compareNewestFirst(first: { date: string }, second: { date: string }): number {
   return Number(first.date < second.date) - Number(first.date > second.date);
 }
 
-/** Returns every lab result and imaging exam, or the one with `id`, newest first. */
-export function listLinkableEntries(database: Database, id?: string): LinkedEntry[] {
+/** Returns every lab result and imaging exam, or those with `ids`, newest first. */
+export function listLinkableEntries(database: Database, ids?: string[]): LinkedEntry[] {
   const labEntries = database
     .select({ id: labResults.id, date: labResults.date, labName: labResults.labName })
     .from(labResults)
-    .where(id === undefined ? undefined : eq(labResults.id, id))
+    .where(ids && inArray(labResults.id, ids))
     .orderBy(desc(labResults.date), desc(labResults.createdAt))
     .all()
     .map((row): LinkedEntry => ({ ...row, type: 'lab', title: 'Lab result' }));
   const imagingEntries = database
     .select({ id: imagingExams.id, date: imagingExams.date, imagingType: imagingExams.type })
     .from(imagingExams)
-    .where(id === undefined ? undefined : eq(imagingExams.id, id))
+    .where(ids && inArray(imagingExams.id, ids))
     .orderBy(desc(imagingExams.date), desc(imagingExams.createdAt))
     .all()
     .map(({ imagingType, ...row }): LinkedEntry => ({
@@ -35,46 +41,64 @@ export function listLinkableEntries(database: Database, id?: string): LinkedEntr
   return [...labEntries, ...imagingEntries].sort(compareNewestFirst);
 }
 
-/** The row id breaks ties, so that pages picked together keep their order. */
 function selectAttachments(database: Database, filter?: SQL): Attachment[] {
-  return database
+  const query = database
     .select()
     .from(attachments)
     .where(filter)
-    .orderBy(attachments.takenAt, sql`rowid`)
-    .all();
+    .orderBy(...ADDED_ORDER);
+  return readRows(attachments, query);
 }
 
 function addEntry(attachment: Attachment, entry: LinkedEntry | null = null): DatedAttachment {
   return { ...attachment, entry, date: entry?.date ?? toLocalDate(attachment.takenAt) };
 }
 
+/** The date of the linked entry, or else the local date on which the file was added. */
+const attachmentDate = sql<LocalDate>`coalesce(
+  (select ${labResults.date} from ${labResults} where ${labResults.id} = ${attachments.ownerId}),
+  (select ${imagingExams.date} from ${imagingExams} where ${imagingExams.id} = ${attachments.ownerId}),
+  date(${attachments.takenAt} / 1000, 'unixepoch', 'localtime')
+)`;
+
 /** Returns the attachments whose `date` is in `range`: newest date first, then in the order added. */
-export function listAttachments(database: Database, range?: DateRange): DatedAttachment[] {
-  const entriesById = new Map(listLinkableEntries(database).map((entry) => [entry.id, entry]));
-  return selectAttachments(database)
-    .map((attachment) => addEntry(attachment, entriesById.get(attachment.ownerId ?? '')))
-    .filter(({ date }) => !range || (date >= range.from && date <= range.to))
-    .sort(compareNewestFirst);
+export function listAttachments(
+  database: Database,
+  range?: DateRange,
+  limit = NO_LIMIT,
+): DatedAttachment[] {
+  const query = database
+    .select()
+    .from(attachments)
+    .where(createRangeFilter(attachmentDate, range))
+    .orderBy(desc(attachmentDate), ...ADDED_ORDER)
+    .limit(limit);
+  const rows = readRows(attachments, query);
+  const ownerIds = [...new Set(rows.flatMap(({ ownerId }) => ownerId ?? []))];
+  const entries = listLinkableEntries(database, ownerIds);
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  return rows.map((attachment) => addEntry(attachment, entriesById.get(attachment.ownerId ?? '')));
+}
+
+export function findFirstAttachmentDate(database: Database): LocalDate | null {
+  const row = database
+    .select({ date: attachmentDate })
+    .from(attachments)
+    .orderBy(attachmentDate)
+    .limit(1)
+    .get();
+  return row?.date ?? null;
 }
 
 export function findAttachment(database: Database, id: string): DatedAttachment | undefined {
   const [attachment] = selectAttachments(database, eq(attachments.id, id));
   if (!attachment) return undefined;
-  return addEntry(attachment, listLinkableEntries(database, attachment.ownerId ?? '')[0]);
+  return addEntry(attachment, listLinkableEntries(database, [attachment.ownerId ?? ''])[0]);
 }
 
-/** Returns the attachments of one entry in the order added. */
-export function listEntryAttachments(database: Database, ownerId: string): Attachment[] {
-  return selectAttachments(database, eq(attachments.ownerId, ownerId));
-}
-
-/** Returns the attachments of all entries of one type in the order added. */
-export function listAttachmentsByOwnerType(
-  database: Database,
-  ownerType: LinkedEntry['type'],
-): Attachment[] {
-  return selectAttachments(database, eq(attachments.ownerType, ownerType));
+/** Returns the attachments of the given entries in the order added. */
+export function listEntryAttachments(database: Database, ownerIds: string[]): Attachment[] {
+  return selectAttachments(database, inArray(attachments.ownerId, ownerIds));
 }
 
 export function insertAttachment(database: Database, attachment: Attachment): void {

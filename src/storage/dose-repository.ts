@@ -5,6 +5,7 @@ import type { DateRange, LocalDate } from '@/models/local-date';
 
 import type { Database } from './database';
 import { insertRows } from './insert-rows';
+import { readRows } from './read-rows';
 import { doses } from './schema/doses';
 
 /** A literal, so that SQLite can use the partial index `doses_pending`. */
@@ -18,12 +19,12 @@ export function findDose(database: Database, id: string): Dose | undefined {
 
 /** Returns the doses whose `doseDate` lies in the range, in chronological order. */
 export function listDoses(database: Database, { from, to }: DateRange): Dose[] {
-  return database
+  const query = database
     .select()
     .from(doses)
     .where(between(doses.doseDate, from, to))
-    .orderBy(...chronologicalOrder)
-    .all();
+    .orderBy(...chronologicalOrder);
+  return readRows(doses, query);
 }
 
 export function listMedicineDosesFrom(
@@ -31,16 +32,17 @@ export function listMedicineDosesFrom(
   medicineId: string,
   plannedDate: LocalDate,
 ): Dose[] {
-  return database
+  const query = database
     .select()
     .from(doses)
     .where(and(eq(doses.medicineId, medicineId), gte(doses.plannedDate, plannedDate)))
-    .orderBy(...chronologicalOrder)
-    .all();
+    .orderBy(...chronologicalOrder);
+  return readRows(doses, query);
 }
 
 export function listPendingDoses(database: Database): Dose[] {
-  return database.select().from(doses).where(isPending).all();
+  const query = database.select().from(doses).where(isPending);
+  return readRows(doses, query);
 }
 
 export function findEarliestPendingDose(database: Database): Dose | undefined {
@@ -48,15 +50,15 @@ export function findEarliestPendingDose(database: Database): Dose | undefined {
 }
 
 export function listAutomaticMissesFrom(database: Database, doseDate: LocalDate): Dose[] {
-  return database
+  const query = database
     .select()
     .from(doses)
-    .where(and(gte(doses.doseDate, doseDate), eq(doses.state, 'missed'), isNull(doses.recordedAt)))
-    .all();
+    .where(and(gte(doses.doseDate, doseDate), eq(doses.state, 'missed'), isNull(doses.recordedAt)));
+  return readRows(doses, query);
 }
 
 export function listRecordedDosesWithNotifications(database: Database, range: DateRange): Dose[] {
-  return database
+  const query = database
     .select()
     .from(doses)
     .where(
@@ -65,8 +67,8 @@ export function listRecordedDosesWithNotifications(database: Database, range: Da
         isNotNull(doses.recordedAt),
         ne(doses.notificationIds, []),
       ),
-    )
-    .all();
+    );
+  return readRows(doses, query);
 }
 
 export function insertDoses(database: Database, newDoses: Dose[]): void {

@@ -5,16 +5,23 @@ import type { DateRange } from '@/models/local-date';
 
 import type { Database } from './database';
 import { createRangeFilter } from './date-range-filter';
+import { NO_LIMIT } from './query-options';
+import { readRows } from './read-rows';
 import { imagingExams } from './schema/records';
 
 /** Returns the exams newest first. */
-export function listImagingExams(database: Database, range?: DateRange): ImagingExam[] {
-  return database
+export function listImagingExams(
+  database: Database,
+  range?: DateRange,
+  limit = NO_LIMIT,
+): ImagingExam[] {
+  const query = database
     .select()
     .from(imagingExams)
     .where(createRangeFilter(imagingExams.date, range))
     .orderBy(desc(imagingExams.date), desc(imagingExams.createdAt))
-    .all();
+    .limit(limit);
+  return readRows(imagingExams, query);
 }
 
 export function findImagingExam(database: Database, id: string): ImagingExam | undefined {

@@ -1,4 +1,4 @@
-import { count, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import { groupBy } from '@/models/group-by';
 import {
@@ -14,6 +14,8 @@ import type { MarkerReading } from '@/models/marker-series';
 import type { Database } from './database';
 import { createRangeFilter } from './date-range-filter';
 import { insertRows } from './insert-rows';
+import { NO_LIMIT } from './query-options';
+import { readRows } from './read-rows';
 import { labResults, labValues } from './schema/records';
 
 const NEWEST_FIRST = [desc(labResults.date), desc(labResults.createdAt)];
@@ -23,20 +25,21 @@ function compareByMarker(first: LabValue, second: LabValue): number {
 }
 
 function selectLabResults(database: Database, filter: SQL | undefined): LabResult[] {
-  const values = database
+  const valueQuery = database
     .select(getTableColumns(labValues))
     .from(labValues)
     .innerJoin(labResults, eq(labResults.id, labValues.labResultId))
-    .where(filter)
-    .all();
-  const valuesByResultId = groupBy(values, ({ labResultId }) => labResultId);
-  return database
+    .where(filter);
+  const valuesByResultId = groupBy(readRows(labValues, valueQuery), (value) => value.labResultId);
+  const resultQuery = database
     .select()
     .from(labResults)
     .where(filter)
-    .orderBy(...NEWEST_FIRST)
-    .all()
-    .map((row) => ({ ...row, values: (valuesByResultId.get(row.id) ?? []).sort(compareByMarker) }));
+    .orderBy(...NEWEST_FIRST);
+  return readRows(labResults, resultQuery).map((row) => ({
+    ...row,
+    values: (valuesByResultId.get(row.id) ?? []).sort(compareByMarker),
+  }));
 }
 
 /** Returns the results newest first, each with its values in the order of `MARKERS`. */
@@ -48,28 +51,53 @@ export function findLabResult(database: Database, id: string): LabResult | undef
   return selectLabResults(database, eq(labResults.id, id))[0];
 }
 
-/** Returns the results newest first, without reading their values. */
-export function listLabSummaries(database: Database): LabResultSummary[] {
-  const { id, date, labName } = labResults;
-  return database
-    .select({ id, date, labName, valueCount: count() })
+/** Returns the `limit` newest results with their values. */
+export function listRecentLabResults(database: Database, limit: number): LabResult[] {
+  const recentIds = database
+    .select({ id: labResults.id })
     .from(labResults)
-    .innerJoin(labValues, eq(labValues.labResultId, id))
-    .groupBy(id)
     .orderBy(...NEWEST_FIRST)
-    .all();
+    .limit(limit);
+  return selectLabResults(database, inArray(labResults.id, recentIds));
 }
 
-/** Returns the values of `marker`, newest first. A negative `limit` returns them all. */
-export function listReadings(database: Database, marker: Marker, limit = -1): MarkerReading[] {
+/** Returns the results newest first, without reading their values. */
+export function listLabSummaries(database: Database, limit = NO_LIMIT): LabResultSummary[] {
+  const { id, date, labName } = labResults;
+  const valueCount = database.$count(labValues, eq(labValues.labResultId, id));
   return database
-    .select({ date: labResults.date, labName: labResults.labName, labValue: labValues })
+    .select({ id, date, labName, valueCount })
     .from(labResults)
-    .innerJoin(labValues, eq(labValues.labResultId, labResults.id))
-    .where(eq(labValues.marker, marker))
     .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .all();
+}
+
+/** Returns the values of `marker`, newest first. */
+export function listReadings(
+  database: Database,
+  marker: Marker,
+  limit = NO_LIMIT,
+): MarkerReading[] {
+  // CROSS JOIN fixes the join order: SQLite walks the date index and stops at `limit`.
+  return database
+    .select({ date: labResults.date, labName: labResults.labName, labValue: labValues })
+    .from(labResults)
+    .crossJoin(labValues)
+    .where(and(eq(labValues.labResultId, labResults.id), eq(labValues.marker, marker)))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit)
+    .all();
+}
+
+export function countMarkers(database: Database, range: DateRange): number {
+  const row = database
+    .select({ markerCount: countDistinct(labValues.marker) })
+    .from(labResults)
+    .innerJoin(labValues, eq(labValues.labResultId, labResults.id))
+    .where(createRangeFilter(labResults.date, range))
+    .get();
+  return row?.markerCount ?? 0;
 }
 
 /** Inserts the result, or replaces the one with its id. */

@@ -40,7 +40,7 @@ async function takePhotoAcrossRestart(): Promise<void> {
   await pressButton(/^Take a photo/);
   screen.unmount();
   services.mediaPicker.pendingPhotos = [buildPhoto()];
-  await renderApp(services, '/records');
+  await renderApp(services);
   await settleApp();
 }
 

@@ -7,13 +7,14 @@ import {
 import type { Formatter } from '@/models/formatter';
 import { formatStiffness, type ImagingExam } from '@/models/imaging-exam';
 import type { LabResult, Marker } from '@/models/lab-result';
+import { formatFlaggedValue } from '@/models/lab-value-format';
 import { listMarkerReadings } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import type { ReportAdherence, ReportData } from '@/models/report-data';
 
 import { renderDetail } from '../blocks';
 import { html, type HtmlContent } from '../html';
-import { formatFlaggedValue, HEADLINE_MARKERS } from '../lab-values';
+import { HEADLINE_MARKERS } from '../lab-values';
 
 interface Figure {
   label: string;
@@ -40,7 +41,7 @@ function createMarkerFigure(
   if (!latest) return null;
   return {
     label: MARKER_DEFINITIONS[marker].label,
-    value: formatFlaggedValue(latest.labValue, 'withUnit', formatter),
+    value: formatFlaggedValue(latest.labValue, formatter),
     detail: formatter.formatDate(latest.date),
   };
 }

@@ -1,6 +1,7 @@
 import type { Formatter } from '@/models/formatter';
 import { MARKERS, type LabResult, type LabValue } from '@/models/lab-result';
 import {
+  formatFlaggedValue,
   BELOW_DETECTION_LABEL,
   formatReferenceRange,
   getRangeFlag,
@@ -17,7 +18,7 @@ import {
   type Column,
 } from '../blocks';
 import { html, type Html, type HtmlContent } from '../html';
-import { findSharedUnit, formatFlaggedValue } from '../lab-values';
+import { findSharedUnit } from '../lab-values';
 
 /** Three blocks of two-line rows fill a page. */
 const BLOCK_ROW_COUNT = 7;
@@ -30,7 +31,7 @@ const MAX_WIDE_COLUMN_COUNT = 5;
 const NOTE = 'The reference range from each lab sheet is printed below its value.';
 
 function renderValue(labValue: LabValue, hasOwnUnit: boolean, formatter: Formatter): HtmlContent {
-  const text = formatFlaggedValue(labValue, hasOwnUnit ? 'withUnit' : 'bare', formatter);
+  const text = formatFlaggedValue(labValue, formatter, hasOwnUnit ? 'withUnit' : 'bare');
   const isLimit = labValue.belowDetection && hasNumericText(labValue);
   return [
     getRangeFlag(labValue) === null ? text : html`<b>${text}</b>`,

@@ -1,12 +1,12 @@
 import type { Formatter } from '@/models/formatter';
 import { MARKERS, type LabResult } from '@/models/lab-result';
-import { formatReferenceRange } from '@/models/lab-value-format';
+import { formatFlaggedValue, formatReferenceRange } from '@/models/lab-value-format';
 import { listMarkerReadings, type MarkerReading } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 
 import { renderEmptySection, renderSection, renderTable, type Column } from '../blocks';
 import { html, type Html, type HtmlContent } from '../html';
-import { findSharedUnit, formatFlaggedValue } from '../lab-values';
+import { findSharedUnit } from '../lab-values';
 
 const READING_COUNT = 3;
 
@@ -66,7 +66,7 @@ function renderCells(
   const valueCells = columns.map(({ findReading, isDateInCell }) => {
     const reading = findReading(readings);
     if (!reading) return '—';
-    const text = formatFlaggedValue(reading.labValue, sharedUnit ? 'bare' : 'withUnit', formatter);
+    const text = formatFlaggedValue(reading.labValue, formatter, sharedUnit ? 'bare' : 'withUnit');
     return [
       reading === latest ? html`<b>${text}</b>` : text,
       isDateInCell && [

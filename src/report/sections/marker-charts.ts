@@ -1,5 +1,5 @@
 import type { Formatter } from '@/models/formatter';
-import { BELOW_DETECTION_LABEL } from '@/models/lab-value-format';
+import { formatFlaggedValue, BELOW_DETECTION_LABEL } from '@/models/lab-value-format';
 import {
   createMarkerChartGeometry,
   type ChartRect,
@@ -11,7 +11,6 @@ import { splitIntoChunks } from '@/models/split-into-chunks';
 import { LIGHT_COLORS as COLORS } from '@/ui/tokens/colors';
 
 import { html, type Html } from '../html';
-import { formatFlaggedValue } from '../lab-values';
 
 /** In view box units. */
 const CHART_WIDTH = 330;
@@ -65,7 +64,7 @@ function renderChart(series: MarkerSeries, height: number, formatter: Formatter)
   const geometry = createMarkerChartGeometry(series, options);
   const { bands, strip } = geometry;
   const latest = series.points.at(-1);
-  const latestText = latest && formatFlaggedValue(latest.labValue, 'withUnit', formatter);
+  const latestText = latest && formatFlaggedValue(latest.labValue, formatter);
   return html`<div class="chart">
     <small class="chart-latest">Last point: ${latestText}</small>
     <b>${MARKER_DEFINITIONS[series.marker].label}</b> <small>${formatSeriesCaption(series)}</small>

@@ -46,16 +46,16 @@ export function Sheet({ title, message, header, children, onClose }: Props): Rea
       onRequestClose={onClose}
     >
       <Animated.View style={[styles.scrim, fadeStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Close sheet"
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.frame, { paddingTop: insets.top + SPACING.xxl }]}
         >
+          <Pressable
+            role="button"
+            aria-label="Close sheet"
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.handleArea}>
               <View style={styles.handle} />
@@ -87,7 +87,7 @@ export function Sheet({ title, message, header, children, onClose }: Props): Rea
 
 const useStyles = createStylesHook((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.panel,

@@ -55,10 +55,11 @@ function DocumentCell({ document, size, onPress }: CellProps): ReactElement {
 interface Props {
   documents: readonly DatedAttachment[];
   onAdd: () => void;
+  onEndReached: () => void;
   onOpen: (id: string) => void;
 }
 
-export function DocumentGrid({ documents, onAdd, onOpen }: Props): ReactElement {
+export function DocumentGrid({ documents, onAdd, onEndReached, onOpen }: Props): ReactElement {
   const window = useWindowDimensions();
   const [{ width }, onLayout] = useLayoutSize(window);
   const rowWidth = width - 2 * GUTTER + COLUMN_GAP;
@@ -76,6 +77,7 @@ export function DocumentGrid({ documents, onAdd, onOpen }: Props): ReactElement 
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}
+      onEndReached={onEndReached}
       onLayout={onLayout}
       columnWrapperStyle={styles.row}
       contentContainerStyle={SCREEN_CONTENT_STYLE}

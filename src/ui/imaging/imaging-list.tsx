@@ -12,15 +12,17 @@ import { ImagingCard } from './imaging-card';
 interface Props {
   exams: readonly WithAttachments<ImagingExam>[];
   onAdd: () => void;
+  onEndReached: () => void;
   onOpen: (id: string) => void;
 }
 
-export function ImagingList({ exams, onAdd, onOpen }: Props): ReactElement {
+export function ImagingList({ exams, onAdd, onEndReached, onOpen }: Props): ReactElement {
   return (
     <FlatList
       data={exams}
       initialNumToRender={4}
       windowSize={5}
+      onEndReached={onEndReached}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       renderItem={({ item }) => <ImagingCard exam={item} onPress={() => onOpen(item.id)} />}
       ListEmptyComponent={

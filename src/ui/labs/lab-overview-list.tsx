@@ -21,12 +21,13 @@ const COLLAPSED_TILE_COUNT = 4;
 interface Props {
   overview: LabOverview;
   onAdd: () => void;
+  onEndReached: () => void;
   onOpenMarker: (marker: Marker) => void;
   onOpenResult: (id: string) => void;
 }
 
 export function LabOverviewList(props: Props): ReactElement {
-  const { overview, onAdd, onOpenMarker, onOpenResult } = props;
+  const { overview, onAdd, onEndReached, onOpenMarker, onOpenResult } = props;
   const formatter = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
   const { recentSeries, results } = overview;
@@ -77,6 +78,7 @@ export function LabOverviewList(props: Props): ReactElement {
       items={results}
       initialRowCount={6}
       header={header}
+      onEndReached={onEndReached}
       getKey={({ id }) => id}
       renderRow={({ id, date, labName, valueCount, attachments }) => (
         <ListRow

@@ -9,6 +9,18 @@ import { FONT_FAMILIES } from '@/ui/tokens/typography';
 /** Above this many points, smaller dots keep the line visible. */
 const DENSE_POINT_COUNT = 24;
 
+const DENSE_DOT_RADIUS = 1.75;
+
+/** Returns the hollow or the solid points as one path, which mounts far faster than circles. */
+function createDotsPath(points: ChartPoint[], isHollow: boolean): string {
+  const arc = `a${DENSE_DOT_RADIUS} ${DENSE_DOT_RADIUS} 0 1 0`;
+  const diameter = 2 * DENSE_DOT_RADIUS;
+  return points
+    .filter((point) => point.isHollow === isHollow)
+    .map(({ x, y }) => `M${x - DENSE_DOT_RADIUS} ${y}${arc} ${diameter} 0${arc} ${-diameter} 0`)
+    .join('');
+}
+
 interface Props {
   geometry: MarkerChartGeometry;
   width: number;
@@ -85,17 +97,25 @@ export function MarkerChartDrawing(props: Props): ReactElement {
           opacity={0.22}
         />
       )}
-      {points.map(({ x, y, isHollow, source }) => (
-        <Circle
-          key={source.labValue.id}
-          cx={x}
-          cy={y}
-          r={isDense && source !== selectedPoint?.source ? 1.75 : 4.5}
-          stroke={colors.primary}
-          strokeWidth={isDense ? 1 : 2}
-          fill={isHollow ? colors.card : colors.primary}
-        />
-      ))}
+      {isDense && (
+        <>
+          <Path d={createDotsPath(points, false)} fill={colors.primary} stroke={colors.primary} />
+          <Path d={createDotsPath(points, true)} fill={colors.card} stroke={colors.primary} />
+        </>
+      )}
+      {points
+        .filter(({ source }) => !isDense || source === selectedPoint?.source)
+        .map(({ x, y, isHollow, source }) => (
+          <Circle
+            key={source.labValue.id}
+            cx={x}
+            cy={y}
+            r={4.5}
+            stroke={colors.primary}
+            strokeWidth={2}
+            fill={isHollow ? colors.card : colors.primary}
+          />
+        ))}
     </Svg>
   );
 }

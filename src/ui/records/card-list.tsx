@@ -11,6 +11,7 @@ interface Props<Item> {
   /** How many rows fit below the header on a large phone. */
   initialRowCount: number;
   header: ReactElement;
+  onEndReached?: () => void;
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
 }
@@ -20,6 +21,7 @@ export function CardList<Item>({
   items,
   initialRowCount,
   header,
+  onEndReached,
   getKey,
   renderRow,
 }: Props<Item>): ReactElement {
@@ -30,6 +32,7 @@ export function CardList<Item>({
       keyExtractor={getKey}
       initialNumToRender={initialRowCount}
       windowSize={5}
+      onEndReached={onEndReached}
       contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       renderItem={({ item, index }) => (

@@ -2,13 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useDoseDate, useFormatter, useSession } from '@/hooks/use-session';
-import { useTodayAlerts } from '@/hooks/use-today-alerts';
 import type { LocalDate } from '@/models/local-date';
-import type { TodayOverview } from '@/models/today-overview';
 import { useServices } from '@/providers/services-context';
 import { publishChange } from '@/services/changes';
 import { UpcomingCheckups } from '@/ui/checkups/upcoming-checkups';
-import { Banner } from '@/ui/components/banner';
 import { Button } from '@/ui/components/button';
 import { ErrorState } from '@/ui/components/error-state';
 import { IconButton } from '@/ui/components/icon-button';
@@ -18,6 +15,7 @@ import { NoPlanState } from '@/ui/medicines/no-plan-state';
 import { CalendarSheet } from '@/ui/today/calendar-sheet';
 import { NoDosesState } from '@/ui/today/no-doses-state';
 import { ProgressCard } from '@/ui/today/progress-card';
+import { TodayAlerts } from '@/ui/today/today-alerts';
 import { TodayDoses } from '@/ui/today/today-doses';
 import { WeekStrip } from '@/ui/today/week-strip';
 
@@ -25,7 +23,18 @@ function openDay(date: LocalDate): void {
   router.push(`/day/${date}`);
 }
 
-function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
+function TodayContent(): ReactElement {
+  const services = useServices();
+  const overview = useSession((state) => state.overview);
+  if (overview === null) {
+    return (
+      <ErrorState
+        title="Today’s doses could not be loaded"
+        onRetry={() => publishChange(services, 'schedule')}
+      />
+    );
+  }
+
   const { today, doses, medicines, weekCounts } = overview;
   if (medicines.length === 0 && doses.length === 0) {
     return (
@@ -53,11 +62,9 @@ function TodayContent({ overview }: { overview: TodayOverview }): ReactElement {
 }
 
 export default function TodayRoute(): ReactElement {
-  const services = useServices();
   const formatter = useFormatter();
   const today = useDoseDate();
-  const overview = useSession((state) => state.overview);
-  const alerts = useTodayAlerts(overview?.expiredActionDate ?? null);
+  const hasDoses = useSession(({ overview }) => Boolean(overview?.doses.length));
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
   const actions = (
@@ -79,19 +86,10 @@ export default function TodayRoute(): ReactElement {
 
   return (
     <TabScreen title="Today" overline={formatter.formatWeekdayDate(today)} actions={actions}>
-      {alerts.map((alert) => (
-        <Banner key={alert.message} {...alert} />
-      ))}
-      {overview ? (
-        <TodayContent overview={overview} />
-      ) : (
-        <ErrorState
-          title="Today’s doses could not be loaded"
-          onRetry={() => publishChange(services, 'schedule')}
-        />
-      )}
+      <TodayAlerts />
+      <TodayContent />
       <UpcomingCheckups />
-      {overview?.doses.length ? <ToastSpacer /> : null}
+      {hasDoses && <ToastSpacer />}
       {isCalendarOpen && (
         <CalendarSheet
           today={today}

@@ -2,8 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { useDataQuery } from '@/hooks/use-data-query';
-import { useInterruptedPick } from '@/hooks/use-interrupted-pick';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import { loadDocuments } from '@/services/attachments';
 import { loadImagingExams } from '@/services/imaging-exams';
 import { loadLabOverview } from '@/services/lab-results';
@@ -22,12 +21,17 @@ interface SegmentProps {
 }
 
 function LabSegment({ onAdd }: SegmentProps): ReactElement {
-  const query = useDataQuery(['records', 'labOverview'], loadLabOverview);
+  const { query, loadMore } = usePagedQuery(
+    'labOverview',
+    loadLabOverview,
+    ({ results }) => results.length,
+  );
   return (
     <ListQueryView query={query} errorTitle="Your lab results could not be loaded">
       {(overview) => (
         <LabOverviewList
           overview={overview}
+          onEndReached={loadMore}
           onAdd={onAdd}
           onOpenMarker={(marker) => router.push(`/marker/${marker}`)}
           onOpenResult={(id) => router.push(`/lab/${id}`)}
@@ -38,23 +42,29 @@ function LabSegment({ onAdd }: SegmentProps): ReactElement {
 }
 
 function ImagingSegment({ onAdd }: SegmentProps): ReactElement {
-  const query = useDataQuery(['records', 'imagingExams'], loadImagingExams);
+  const { query, loadMore } = usePagedQuery('exams', loadImagingExams, ({ length }) => length);
   return (
     <ListQueryView query={query} errorTitle="Your imaging could not be loaded">
       {(exams) => (
-        <ImagingList exams={exams} onAdd={onAdd} onOpen={(id) => router.push(`/imaging/${id}`)} />
+        <ImagingList
+          exams={exams}
+          onEndReached={loadMore}
+          onAdd={onAdd}
+          onOpen={(id) => router.push(`/imaging/${id}`)}
+        />
       )}
     </ListQueryView>
   );
 }
 
 function DocumentSegment({ onAdd }: SegmentProps): ReactElement {
-  const query = useDataQuery(['records', 'documents'], loadDocuments);
+  const { query, loadMore } = usePagedQuery('documents', loadDocuments, ({ length }) => length);
   return (
     <ListQueryView query={query} errorTitle="Your documents could not be loaded">
       {(documents) => (
         <DocumentGrid
           documents={documents}
+          onEndReached={loadMore}
           onAdd={onAdd}
           onOpen={(id) => router.push(`/document/${id}`)}
         />
@@ -82,7 +92,6 @@ export default function RecordsRoute(): ReactElement {
   const segment = SEGMENTS.find(({ value }) => value === segmentName) ?? SEGMENTS[0];
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / Math.min(fontScale, COMPACT_MAX_SCALE) < MIN_FULL_LABEL_WIDTH;
-  useInterruptedPick();
 
   function addRecord(): void {
     if (segment.value === 'documents') setIsAddingDocument(true);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { goBack } from '@/hooks/navigation';
 import { useEditor } from '@/hooks/use-editor';
 import { useRestoredForm } from '@/hooks/use-interrupted-pick';
-import { useLabHistory } from '@/hooks/use-records';
+import { useLabFormData } from '@/hooks/use-records';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import { createLabFormValues, type LabFormValues } from '@/models/lab-form';
 import type { LabResult, LabResultInput } from '@/models/lab-result';
@@ -22,9 +22,9 @@ export default function NewLabResultRoute(): ReactElement {
   const showToast = useShowToast();
   const restoredForm = useRestoredForm();
 
-  function createValues(history: LabResult[]): LabFormValues {
+  function createValues(previous: LabResult | null, history: LabResult[]): LabFormValues {
     if (restoredForm?.kind === 'labForm') return restoredForm.values;
-    const { date = today, labName = null } = history.find(({ id }) => id === previousId) ?? {};
+    const { date = today, labName = null } = previous ?? {};
     return createLabFormValues({ date, labName, notes: null, values: [] }, history, formatter);
   }
 
@@ -46,11 +46,11 @@ export default function NewLabResultRoute(): ReactElement {
   }
 
   return (
-    <RecordQueryView title="Add lab result" query={useLabHistory()}>
-      {(history) => (
+    <RecordQueryView title="Add lab result" query={useLabFormData(previousId)}>
+      {({ result, history }) => (
         <LabForm
           mode={restoredForm ? 'restored' : 'new'}
-          getInitialValues={() => createValues(history)}
+          getInitialValues={() => createValues(result, history)}
           history={history}
           editor={editor}
           onSave={saveResult}

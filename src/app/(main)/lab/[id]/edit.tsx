@@ -5,7 +5,7 @@ import { useDataQuery } from '@/hooks/use-data-query';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-session';
 import { createLabFormValues } from '@/models/lab-form';
-import { loadLabHistory, saveLabResult } from '@/services/lab-results';
+import { loadLabHistory, loadLabResult, saveLabResult } from '@/services/lab-results';
 import { LabForm } from '@/ui/labs/lab-form';
 import { RecordQueryView } from '@/ui/records/record-query-view';
 
@@ -14,9 +14,8 @@ export default function EditLabResultRoute(): ReactElement {
   const formatter = useFormatter();
   const editor = useEditor();
   const query = useDataQuery(['records', 'labEditor', id], (services) => {
-    const history = loadLabHistory(services);
-    const result = history.find((candidate) => candidate.id === id);
-    return result ? { result, history } : null;
+    const result = loadLabResult(services, id);
+    return result && { result, history: loadLabHistory(services) };
   });
   return (
     <RecordQueryView title="Edit lab result" query={query}>
