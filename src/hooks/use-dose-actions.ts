@@ -10,11 +10,19 @@ import { markDose, restoreDoses, setDoseStates, setTakenTime, undoDose } from '@
 import { useWrite, WRITE_FAILURE_MESSAGE } from './use-write';
 
 export interface DoseActions {
-  markTaken(dose: Dose): void;
+  markTaken(...doses: Dose[]): void;
   setState(doses: Dose[], state: FinalDoseState): void;
   undo(dose: Dose): void;
   /** Returns the reason for a failure, which the open sheet shows, or null. */
   setTakenTime(dose: Dose, takenTime: LocalTime): string | null;
+}
+
+function describeDoses(doses: Dose[]): string {
+  return doses.length === 1 && doses[0] ? doses[0].medicineName : `${doses.length} doses`;
+}
+
+function listIds(doses: Dose[]): string[] {
+  return doses.map(({ id }) => id);
 }
 
 export function useDoseActions(): DoseActions {
@@ -33,15 +41,15 @@ export function useDoseActions(): DoseActions {
     }
 
     return {
-      markTaken: (dose) =>
-        changeWithUndo(`${dose.medicineName} taken`, () => markDose(services, dose.id)),
-      setState(doses, state) {
-        const subject = doses.length === 1 ? doses[0]?.medicineName : `${doses.length} doses`;
-        const doseIds = doses.map(({ id }) => id);
-        changeWithUndo(`${subject} marked as ${DOSE_STATE_LABELS[state].toLowerCase()}`, () =>
-          setDoseStates(services, doseIds, state),
-        );
-      },
+      markTaken: (...doses) =>
+        changeWithUndo(`${describeDoses(doses)} taken`, () =>
+          markDose(services, ...listIds(doses)),
+        ),
+      setState: (doses, state) =>
+        changeWithUndo(
+          `${describeDoses(doses)} marked as ${DOSE_STATE_LABELS[state].toLowerCase()}`,
+          () => setDoseStates(services, listIds(doses), state),
+        ),
       undo: (dose) =>
         changeWithUndo(`${dose.medicineName} unmarked`, () => undoDose(services, dose.id)),
       setTakenTime(dose, takenTime) {

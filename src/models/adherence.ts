@@ -64,3 +64,10 @@ export function describeAdherence(adherence: Adherence, formatter: Formatter): s
   if (adherence.percent === null) return 'Adherence: no doses recorded';
   return `Adherence ${formatPercent(adherence)}, ${formatDoseRatio(adherence, formatter)}`;
 }
+
+/** The doses of a day that were taken, and all its doses, pending ones included. */
+export function getDayProgress(counts: DayCounts | undefined): { taken: number; total: number } {
+  if (counts === undefined) return { taken: 0, total: 0 };
+  const { takenCount, finalCount } = calculateAdherence(counts);
+  return { taken: takenCount, total: finalCount + counts.pending };
+}

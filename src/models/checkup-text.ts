@@ -1,8 +1,7 @@
 import type { Checkup, CheckupInput } from './checkup';
 import type { Formatter } from './formatter';
 import { countDaysBetween, toLocalDate, toLocalTime, type LocalDate } from './local-date';
-import { planNotifications } from './notification-plan';
-import { DEFAULT_SETTINGS } from './settings';
+import { listCheckupReminders } from './notification-plan';
 
 /** A check-up that is further away shows its date, which includes the year. */
 const MAX_COUNTDOWN_DAYS = 60;
@@ -37,29 +36,13 @@ export function formatCheckupItems(items: string[]): string {
   return items.join(' · ');
 }
 
-/** Names the reminders that `planNotifications` yields after `now` for these dates. */
+/** Names the reminders that `listCheckupReminders` yields after `now` for these dates. */
 export function formatReminderDates(
   dates: Pick<CheckupInput, 'dueDate' | 'leadDays'>,
   now: number,
   formatter: Formatter,
 ): string {
-  const checkup: Checkup = {
-    ...dates,
-    id: 'draft',
-    title: '',
-    items: [],
-    repeatMonths: null,
-    doneDate: null,
-    notificationIds: [],
-  };
-  const { notifications } = planNotifications({
-    now,
-    doses: [],
-    medicines: [],
-    checkups: [checkup],
-    settings: DEFAULT_SETTINGS,
-    formatter,
-  });
+  const notifications = listCheckupReminders(dates).filter(({ fireAt }) => fireAt > now);
   const [first] = notifications;
   if (!first) return 'The reminder time has passed, so no reminder will be sent.';
   const days = notifications.map(({ fireAt }) => formatter.formatDayMonth(toLocalDate(fireAt)));

@@ -1,6 +1,6 @@
 import type { Dose } from './dose';
 import { getDoseDate, type ScheduleTime } from './dose-day';
-import { listOpenDaySlots, type DoseSlot } from './dose-slots';
+import { excludeSlots, listOpenDaySlots, type DoseSlot } from './dose-slots';
 import { groupBy } from './group-by';
 import { isMedicineActive, type Medicine } from './medicine';
 
@@ -11,16 +11,6 @@ export interface Replan {
   keptDoses: Dose[];
   /** Future pending doses that the plan no longer calls for. */
   removedDoses: Dose[];
-  /** Overdue doses whose time moved later, each with the time of its extra reminder. */
-  postponedDoses: { dose: Dose; remindAt: number }[];
-}
-
-function isSameSlot(first: DoseSlot, second: DoseSlot): boolean {
-  return first.plannedDate === second.plannedDate && first.plannedTime === second.plannedTime;
-}
-
-function excludeSlots<Slot extends DoseSlot>(slots: Slot[], excluded: DoseSlot[]): Slot[] {
-  return slots.filter((slot) => !excluded.some((other) => isSameSlot(slot, other)));
 }
 
 function takeLatest<Item>(items: Item[], count: number): Item[] {
@@ -36,25 +26,22 @@ function replanDay(slots: DoseSlot[], doses: Dose[], now: number): Replan {
   const retainedDoses = excludeSlots(doses, futureDoses);
   const freeSlots = excludeSlots(slots, retainedDoses).filter((slot) => slot.scheduledAt > now);
 
-  const remainingCount = slots.length - retainedDoses.length;
+  // A skipped dose never displaces one whose time the edit left unchanged.
+  const unchangedCount = futureDoses.length - excludeSlots(futureDoses, slots).length;
+  const unskippedCount = retainedDoses.filter((dose) => dose.state !== 'skipped').length;
+  const remainingCount = Math.max(
+    slots.length - retainedDoses.length,
+    Math.min(slots.length - unskippedCount, unchangedCount),
+  );
   const chosenSlots = takeLatest(freeSlots, remainingCount);
   const displacedDoses = excludeSlots(futureDoses, chosenSlots);
   const fallbackDoses = takeLatest(displacedDoses, remainingCount - chosenSlots.length);
   const removedDoses = excludeSlots(displacedDoses, fallbackDoses);
 
-  // Each free slot left without a dose is the new time of a retained dose that lost its slot.
-  const unusedSlots = excludeSlots(freeSlots, chosenSlots);
-  const movedDoses = takeLatest(excludeSlots(retainedDoses, slots), unusedSlots.length);
-  const postponedDoses = movedDoses.flatMap((dose, index) => {
-    const slot = unusedSlots[index];
-    return slot && dose.state === 'pending' ? [{ dose, remindAt: slot.scheduledAt }] : [];
-  });
-
   return {
     addedSlots: excludeSlots(chosenSlots, futureDoses),
     keptDoses: excludeSlots(futureDoses, removedDoses),
     removedDoses,
-    postponedDoses,
   };
 }
 
@@ -76,6 +63,5 @@ export function replanDoses(medicine: Medicine, doses: Dose[], time: ScheduleTim
     addedSlots: dayReplans.flatMap((replan) => replan.addedSlots),
     keptDoses: dayReplans.flatMap((replan) => replan.keptDoses),
     removedDoses: dayReplans.flatMap((replan) => replan.removedDoses),
-    postponedDoses: dayReplans.flatMap((replan) => replan.postponedDoses),
   };
 }

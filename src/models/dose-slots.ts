@@ -17,6 +17,14 @@ const GENERATED_DAY_COUNT = 14;
 /** A date and time at which a medicine's plan calls for a dose. */
 export type DoseSlot = Pick<Dose, 'plannedDate' | 'plannedTime' | 'doseDate' | 'scheduledAt'>;
 
+function isSameSlot(first: DoseSlot, second: DoseSlot): boolean {
+  return first.plannedDate === second.plannedDate && first.plannedTime === second.plannedTime;
+}
+
+export function excludeSlots<Slot extends DoseSlot>(slots: Slot[], excluded: DoseSlot[]): Slot[] {
+  return slots.filter((slot) => !excluded.some((other) => isSameSlot(slot, other)));
+}
+
 /** Returns the last calendar date for which doses are generated in advance. */
 export function getGenerationHorizon({ now }: ScheduleTime): LocalDate {
   return addDaysToDate(toLocalDate(now), GENERATED_DAY_COUNT);

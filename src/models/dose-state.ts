@@ -3,6 +3,7 @@ import { getDoseDate, type ScheduleTime } from './dose-day';
 import {
   addDaysToDate,
   HOUR_MS,
+  MINUTE_MS,
   toInstant,
   toLocalTime,
   type LocalDate,
@@ -48,6 +49,10 @@ export function advanceDose(dose: Dose, time: ScheduleTime): Dose {
     doseDate: groupedDate >= time.today ? groupedDate : dose.doseDate,
     state: 'pending',
   };
+  // After an eastward flight a dose can be past without its reminder ever having been due.
+  if (dose.state === 'pending' && dose.scheduledAt > time.now && current.scheduledAt <= time.now) {
+    current.snoozedUntil = time.now + MINUTE_MS;
+  }
   if (!isDoseOpen(current, time)) {
     return dose.state === 'missed' ? dose : { ...current, state: 'missed' };
   }
@@ -74,15 +79,18 @@ export function getTakenTime(dose: Dose): LocalTime | null {
 }
 
 /**
- * Returns the instant that a picked taken time stands for. The time is read as part of the dose's
- * day, unless it falls shortly after the dose on the next day, as 00:10 does for a 23:50 dose.
+ * Returns the instant that a picked taken time stands for: on the dose's day, or on the next day if
+ * that is nearer to the dose, as 00:10 is to 23:50. The result can lie in the future.
  */
-export function resolveTakenAt(dose: Dose, takenTime: LocalTime, dayBoundaryHour: number): number {
-  const zoneShift = getZoneShift(dose);
-  const shortlyAfterDose = [dose.plannedDate, addDaysToDate(dose.plannedDate, 1)]
-    .map((date) => toInstant(date, takenTime) + zoneShift)
-    .find((instant) => instant >= dose.scheduledAt && instant <= dose.scheduledAt + LATE_WINDOW_MS);
-  const isAfterMidnight = getDoseDate(dose.doseDate, takenTime, dayBoundaryHour) < dose.doseDate;
-  const dateInDoseDay = addDaysToDate(dose.doseDate, isAfterMidnight ? 1 : 0);
-  return shortlyAfterDose ?? toInstant(dateInDoseDay, takenTime) + zoneShift;
+export function resolveTakenAt(dose: Dose, takenTime: LocalTime, time: ScheduleTime): number {
+  const isAfterMidnight =
+    getDoseDate(dose.doseDate, takenTime, time.dayBoundaryHour) < dose.doseDate;
+  const getInstant = (dayOffset: number): number =>
+    toInstant(addDaysToDate(dose.doseDate, dayOffset + Number(isAfterMidnight)), takenTime) +
+    getZoneShift(dose);
+  const sameDay = getInstant(0);
+  const nextDay = getInstant(1);
+  const isNextDayNearer = nextDay - dose.scheduledAt < dose.scheduledAt - sameDay;
+  const isNextDayPlausible = nextDay <= Math.max(time.now, dose.scheduledAt + LATE_WINDOW_MS);
+  return isNextDayNearer && isNextDayPlausible ? nextDay : sameDay;
 }

@@ -5,7 +5,7 @@ import { formatUpcomingTime } from './dose-timing';
 import type { Formatter } from './formatter';
 import type { Medicine, MedicineInput } from './medicine';
 
-export interface MedicinePlan {
+export interface MedicineWithDoses {
   medicine: Medicine;
   /** Its doses from today on. */
   doses: Dose[];
@@ -13,7 +13,7 @@ export interface MedicinePlan {
 
 /** Tells the user when saving `input` would take effect. */
 export function describeEditEffect(
-  { medicine, doses }: MedicinePlan,
+  { medicine, doses }: MedicineWithDoses,
   input: MedicineInput,
   time: ScheduleTime,
   formatter: Formatter,

@@ -2,7 +2,10 @@ import type { NotificationPayload } from '@/platform/notifier';
 
 import type { Checkup } from './checkup';
 import type { Dose } from './dose';
+import type { ScheduleTime } from './dose-day';
+import { findPostponedSlots } from './dose-postponement';
 import { listSlots } from './dose-slots';
+import { canStillBeTaken } from './dose-state';
 import type { Formatter } from './formatter';
 import { groupBy } from './group-by';
 import { addDaysToDate, MINUTE_MS, toInstant } from './local-date';
@@ -43,7 +46,7 @@ export interface NotificationPlan {
 }
 
 export interface PlanInput {
-  now: number;
+  time: ScheduleTime;
   /** All generated doses from yesterday on, in chronological order. */
   doses: Dose[];
   medicines: Medicine[];
@@ -63,30 +66,43 @@ export function needsReminders(medicine: Medicine): boolean {
   return isMedicineActive(medicine) && medicine.remindersOn;
 }
 
-function listDoseCandidates(doses: Dose[], medicines: Medicine[]): Candidate[] {
-  const remindedMedicines = new Map(
-    medicines.filter(needsReminders).map((medicine) => [medicine.id, medicine]),
-  );
-  const remindedDoses = doses.filter((dose) => remindedMedicines.has(dose.medicineId));
-  const dosesByTime = groupBy(remindedDoses, (dose) => dose.scheduledAt);
-
-  return remindedDoses.flatMap((dose) => {
-    if (dose.recordedAt !== null) return [];
-    const createCandidate = (kind: 'due' | 'followUp' | 'snooze', fireAt: number): Candidate => ({
-      owner: { type: 'dose', id: dose.id },
-      kind,
-      fireAt,
-      createText: (options) =>
-        createDoseText(dose, kind, dosesByTime.get(dose.scheduledAt) ?? [], options),
-    });
-    const followUpMinutes = remindedMedicines.get(dose.medicineId)?.followUpMinutes ?? 0;
-    const candidates = [createCandidate('due', dose.scheduledAt)];
-    if (followUpMinutes > 0) {
-      candidates.push(createCandidate('followUp', dose.scheduledAt + followUpMinutes * MINUTE_MS));
-    }
-    if (dose.snoozedUntil !== null) candidates.push(createCandidate('snooze', dose.snoozedUntil));
-    return candidates;
+function listDoseCandidates(
+  dose: Dose,
+  { followUpMinutes }: Medicine,
+  simultaneousDoses: Dose[],
+  time: ScheduleTime,
+): Candidate[] {
+  if (dose.recordedAt !== null) return [];
+  const createCandidate = (kind: 'due' | 'followUp' | 'snooze', fireAt: number): Candidate => ({
+    owner: { type: 'dose', id: dose.id },
+    kind,
+    fireAt,
+    createText: (options) => createDoseText(dose, kind, simultaneousDoses, options),
   });
+  const reminders = [createCandidate('due', dose.scheduledAt)];
+  if (followUpMinutes > 0) {
+    reminders.push(createCandidate('followUp', dose.scheduledAt + followUpMinutes * MINUTE_MS));
+  }
+  if (dose.snoozedUntil === null) return canStillBeTaken(dose, time) ? reminders : [];
+  // A snooze supersedes the reminders whose time has passed, even if the OS still holds them.
+  const laterReminders = reminders.filter(({ fireAt }) => fireAt > time.now);
+  return [...laterReminders, createCandidate('snooze', dose.snoozedUntil)];
+}
+
+function listAllDoseCandidates({ doses, medicines, time }: PlanInput): Candidate[] {
+  const entries = medicines.filter(needsReminders).flatMap((medicine) => {
+    const postponedSlots = findPostponedSlots(medicine, doses, time);
+    return doses
+      .filter((dose) => dose.medicineId === medicine.id)
+      .map((dose) => ({ medicine, dose: { ...dose, ...postponedSlots.get(dose.id) } }));
+  });
+  const dosesByTime = groupBy(
+    entries.map(({ dose }) => dose),
+    (dose) => dose.scheduledAt,
+  );
+  return entries.flatMap(({ dose, medicine }) =>
+    listDoseCandidates(dose, medicine, dosesByTime.get(dose.scheduledAt) ?? [], time),
+  );
 }
 
 /**
@@ -108,16 +124,25 @@ function listStartCandidates(medicine: Medicine): Candidate[] {
   ];
 }
 
+/** Returns the lead reminder, unless `leadDays` is 0, and the reminder on the due date. */
+export function listCheckupReminders({
+  dueDate,
+  leadDays,
+}: Pick<Checkup, 'dueDate' | 'leadDays'>): { kind: 'lead' | 'due'; fireAt: number }[] {
+  const getFireAt = (daysBefore: number): number =>
+    toInstant(addDaysToDate(dueDate, -daysBefore), CHECKUP_REMINDER_TIME);
+  const due = { kind: 'due', fireAt: getFireAt(0) } as const;
+  return leadDays > 0 ? [{ kind: 'lead', fireAt: getFireAt(leadDays) }, due] : [due];
+}
+
 function listCheckupCandidates(checkup: Checkup): Candidate[] {
   if (checkup.doneDate !== null) return [];
-  const createCandidate = (kind: 'lead' | 'due', daysBefore: number): Candidate => ({
+  return listCheckupReminders(checkup).map(({ kind, fireAt }) => ({
     owner: { type: 'checkup', id: checkup.id },
     kind,
-    fireAt: toInstant(addDaysToDate(checkup.dueDate, -daysBefore), CHECKUP_REMINDER_TIME),
+    fireAt,
     createText: (options) => createCheckupText(checkup, kind, options),
-  });
-  const due = createCandidate('due', 0);
-  return checkup.leadDays > 0 ? [createCandidate('lead', checkup.leadDays), due] : [due];
+  }));
 }
 
 function continuesAfterGeneratedDoses(medicine: Medicine): boolean {
@@ -130,9 +155,10 @@ function getCandidateId({ owner, kind }: Candidate): string {
 }
 
 export function planNotifications(input: PlanInput): NotificationPlan {
-  const { now, doses, medicines, checkups, settings, formatter } = input;
+  const { medicines, checkups, settings, formatter } = input;
+  const { now } = input.time;
   const candidates = [
-    ...listDoseCandidates(doses, medicines),
+    ...listAllDoseCandidates(input),
     ...medicines.flatMap(listStartCandidates),
     ...checkups.flatMap(listCheckupCandidates),
   ].sort((first, second) => first.fireAt - second.fireAt);
@@ -143,7 +169,9 @@ export function planNotifications(input: PlanInput): NotificationPlan {
   const doseReminders = nearest.filter(
     ({ owner, kind }) => owner.type === 'dose' && kind === 'due',
   );
-  const lastReminders = hasMore ? doseReminders.slice(-REFILL_NOTICE_COUNT) : [];
+  // One reminder for each of the last times of day, so that the notice comes more than once.
+  const remindersByTime = new Map(doseReminders.map((reminder) => [reminder.fireAt, reminder]));
+  const lastReminders = hasMore ? [...remindersByTime.values()].slice(-REFILL_NOTICE_COUNT) : [];
   const startReminder = nearest.find(({ owner }) => owner.type === 'medicine');
 
   const notifications = nearest.map((candidate): PlannedNotification => {

@@ -1,5 +1,6 @@
-import type { Dose } from '@/models/dose';
+import { isDoseTaken, type Dose } from '@/models/dose';
 import type { ScheduleTime } from '@/models/dose-day';
+import { findPostponedSlots } from '@/models/dose-postponement';
 import { replanDoses } from '@/models/dose-replan';
 import {
   createDose,
@@ -11,6 +12,7 @@ import {
 import { advanceDose } from '@/models/dose-state';
 import { addDaysToDate } from '@/models/local-date';
 import { isMedicineActive, type Medicine } from '@/models/medicine';
+import type { Database } from '@/storage/database';
 import {
   deleteDose,
   insertDoses,
@@ -51,6 +53,17 @@ function generateDoses(services: Services, time: ScheduleTime): boolean {
   return outdatedMedicines.length > 0;
 }
 
+/**
+ * A westward flight can return to a day that was over. If the medicine was taken again since, its
+ * earlier miss stays missed: offering it as overdue could lead to a double dose.
+ */
+function isMissSuperseded(database: Database, dose: Dose, time: ScheduleTime): boolean {
+  if (dose.state !== 'missed' || dose.scheduledAt > time.now) return false;
+  return listMedicineDosesFrom(database, dose.medicineId, dose.plannedDate).some(
+    (other) => other.doseDate > dose.doseDate && isDoseTaken(other),
+  );
+}
+
 /** Closes, reopens, retimes and regroups the unrecorded doses. Returns true if it wrote. */
 function advanceUnrecordedDoses(services: Services, time: ScheduleTime): boolean {
   const database = services.getDatabase();
@@ -62,8 +75,9 @@ function advanceUnrecordedDoses(services: Services, time: ScheduleTime): boolean
   for (const dose of unrecordedDoses) {
     const advancedDose = advanceDose(dose, time);
     if (advancedDose === dose) continue;
-    const { state, scheduledAt, doseDate } = advancedDose;
-    updateDose(database, dose.id, { state, scheduledAt, doseDate });
+    const { state, scheduledAt, doseDate, snoozedUntil } = advancedDose;
+    if (isMissSuperseded(database, { ...dose, scheduledAt }, time)) continue;
+    updateDose(database, dose.id, { state, scheduledAt, doseDate, snoozedUntil });
     hasWritten = true;
   }
   return hasWritten;
@@ -92,9 +106,11 @@ export function replanMedicine(services: Services, medicine: Medicine, time: Sch
   const doses = listMedicineDosesFrom(database, medicine.id, time.today);
   const replan = replanDoses(storedMedicine, doses, time);
   for (const dose of replan.removedDoses) deleteDose(database, dose.id);
-  for (const dose of replan.keptDoses) updateDose(database, dose.id, getMedicineSnapshot(medicine));
-  for (const { dose, remindAt } of replan.postponedDoses) {
-    updateDose(database, dose.id, { snoozedUntil: remindAt });
-  }
   insertSlotDoses(services, storedMedicine, replan.addedSlots, time);
+
+  const replannedDoses = listMedicineDosesFrom(database, medicine.id, time.today);
+  const postponedIds = [...findPostponedSlots(storedMedicine, replannedDoses, time).keys()];
+  for (const id of [...replan.keptDoses.map((dose) => dose.id), ...postponedIds]) {
+    updateDose(database, id, getMedicineSnapshot(medicine));
+  }
 }

@@ -1,6 +1,7 @@
 import { getGenerationHorizon, listOpenDaySlots } from '@/models/dose-slots';
-import type { Medicine, MedicineInput } from '@/models/medicine';
-import type { MedicinePlan } from '@/models/medicine-edit';
+import { addDaysToDate, toInstant } from '@/models/local-date';
+import { hasMedicineEnded, type Medicine, type MedicineInput } from '@/models/medicine';
+import type { MedicineWithDoses } from '@/models/medicine-edit';
 import type { Database } from '@/storage/database';
 import { clearSnoozes, listMedicineDosesFrom } from '@/storage/dose-repository';
 import {
@@ -22,13 +23,23 @@ function getExistingMedicine(database: Database, id: string): Medicine {
   return medicine;
 }
 
+function recordPause(
+  services: Services,
+  medicineId: string,
+  startedAt: number,
+  endedAt: number | null,
+): void {
+  const id = services.crypto.createUuid();
+  insertPause(services.getDatabase(), { id, medicineId, startedAt, endedAt });
+}
+
 /** Returns the medicines that are not deleted, oldest first. */
 export function loadMedicines(services: Services): Medicine[] {
   return listMedicines(services.getDatabase()).filter(({ deletedAt }) => deletedAt === null);
 }
 
 /** Returns a medicine with its doses from today on, or null if it is unknown or deleted. */
-export function loadMedicinePlan(services: Services, id: string): MedicinePlan | null {
+export function loadMedicineWithDoses(services: Services, id: string): MedicineWithDoses | null {
   const database = services.getDatabase();
   const medicine = findMedicine(database, id);
   if (!medicine || medicine.deletedAt !== null) return null;
@@ -54,7 +65,13 @@ export function addMedicine(services: Services, input: MedicineInput): string {
 
 export function editMedicine(services: Services, id: string, input: MedicineInput): void {
   commitScheduleWrite(services, (database, time) => {
-    replanMedicine(services, { ...getExistingMedicine(database, id), ...input }, time);
+    const medicine = getExistingMedicine(database, id);
+    replanMedicine(services, { ...medicine, ...input }, time);
+    // Restarting an ended medicine erases its end date, so the gap is kept as a pause for the PDF.
+    const gapStart = medicine.endDate === null ? time.today : addDaysToDate(medicine.endDate, 1);
+    if (gapStart < time.today && !medicine.paused && !hasMedicineEnded(input, time.today)) {
+      recordPause(services, id, toInstant(gapStart, '00:00'), time.now);
+    }
   });
 }
 
@@ -64,12 +81,7 @@ export function pauseMedicine(services: Services, id: string): void {
     if (medicine.paused) return;
     replanMedicine(services, { ...medicine, paused: true }, time);
     clearSnoozes(database, id);
-    insertPause(database, {
-      id: services.crypto.createUuid(),
-      medicineId: id,
-      startedAt: time.now,
-      endedAt: null,
-    });
+    recordPause(services, id, time.now, null);
   });
 }
 

@@ -1,18 +1,14 @@
 import type { Checkup } from '@/models/checkup';
 import type { Dose } from '@/models/dose';
 import { getGenerationHorizon } from '@/models/dose-slots';
-import { EDITABLE_DAY_COUNT } from '@/models/dose-state';
+import { canStillBeTaken } from '@/models/dose-state';
 import { createFormatter } from '@/models/formatter';
 import { groupBy } from '@/models/group-by';
 import { addDaysToDate } from '@/models/local-date';
 import { parseNotificationOwner } from '@/models/notification-id';
 import { needsReminders, planNotifications } from '@/models/notification-plan';
 import { listCheckups, updateCheckupRow } from '@/storage/checkup-repository';
-import {
-  listDoses,
-  listRecordedDosesWithNotifications,
-  updateDose,
-} from '@/storage/dose-repository';
+import { listDoses, listDosesWithNotifications, updateDose } from '@/storage/dose-repository';
 import { listMedicines } from '@/storage/medicine-repository';
 
 import { applyNotificationPlan } from './apply-notification-plan';
@@ -25,10 +21,13 @@ import type { Services } from './services';
  */
 export type SyncMode = 'full' | 'diff';
 
+/** How far back a full sync looks for doses whose notifications may still be in the tray. */
+const DISMISSAL_DAY_COUNT = 120;
+
 /** A dose or a check-up, with the means to store its notification ids. */
 interface Owner {
   record: Dose | Checkup;
-  /** False once the record is marked or its medicine no longer reminds. */
+  /** False once the record is marked, too late to act on, or its medicine no longer reminds. */
   isReminding: boolean;
   saveIds: (notificationIds: string[]) => void;
 }
@@ -72,15 +71,16 @@ export async function syncNotifications(
     from: addDaysToDate(time.today, -1),
     to: getGenerationHorizon(time),
   });
-  const editedPastDoses = listRecordedDosesWithNotifications(database, {
-    from: addDaysToDate(time.today, -EDITABLE_DAY_COUNT),
+  const earlierRange = {
+    from: addDaysToDate(time.today, -DISMISSAL_DAY_COUNT),
     to: addDaysToDate(time.today, -2),
-  });
+  };
+  const earlierDoses = isFull ? listDosesWithNotifications(database, earlierRange) : [];
   const medicines = listMedicines(database);
   const checkups = listCheckups(database);
   const formatter = createFormatter(services.device.getLocaleSettings());
   const plan = planNotifications({
-    now: time.now,
+    time,
     doses,
     medicines,
     checkups,
@@ -93,10 +93,14 @@ export async function syncNotifications(
   reminderStore.setState({ coveredUntil: plan.coveredUntil });
 
   const remindingMedicineIds = new Set(medicines.filter(needsReminders).map(({ id }) => id));
+  const isDoseReminding = (dose: Dose): boolean =>
+    dose.recordedAt === null &&
+    remindingMedicineIds.has(dose.medicineId) &&
+    canStillBeTaken(dose, time);
   await updateOwners(services, [
-    ...[...editedPastDoses, ...doses].map((dose): Owner => ({
+    ...[...earlierDoses, ...doses].map((dose): Owner => ({
       record: dose,
-      isReminding: dose.recordedAt === null && remindingMedicineIds.has(dose.medicineId),
+      isReminding: isDoseReminding(dose),
       saveIds: (notificationIds) => updateDose(database, dose.id, { notificationIds }),
     })),
     ...checkups.map((checkup): Owner => ({

@@ -1,4 +1,4 @@
-import { and, between, eq, gt, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, between, eq, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Dose } from '@/models/dose';
 import type { DateRange, LocalDate } from '@/models/local-date';
@@ -57,17 +57,11 @@ export function listAutomaticMissesFrom(database: Database, doseDate: LocalDate)
   return readRows(doses, query);
 }
 
-export function listRecordedDosesWithNotifications(database: Database, range: DateRange): Dose[] {
+export function listDosesWithNotifications(database: Database, range: DateRange): Dose[] {
   const query = database
     .select()
     .from(doses)
-    .where(
-      and(
-        between(doses.doseDate, range.from, range.to),
-        isNotNull(doses.recordedAt),
-        ne(doses.notificationIds, []),
-      ),
-    );
+    .where(and(between(doses.doseDate, range.from, range.to), ne(doses.notificationIds, [])));
   return readRows(doses, query);
 }
 
@@ -81,13 +75,6 @@ export function updateDose(database: Database, id: string, values: Partial<Dose>
 
 export function deleteDose(database: Database, id: string): void {
   database.delete(doses).where(eq(doses.id, id)).run();
-}
-
-export function deletePendingDosesAfter(database: Database, instant: number): void {
-  database
-    .delete(doses)
-    .where(and(isPending, gt(doses.scheduledAt, instant)))
-    .run();
 }
 
 export function clearSnoozes(database: Database, medicineId: string): void {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pauseMedicine } from '@/services/medicines';
+import { addMedicine, pauseMedicine } from '@/services/medicines';
 
+import { buildMedicineInput } from '../support/medicine-builders';
 import { moveClock, pickValue, pressButton, pressControl, settleApp } from '../support/render-app';
 import { renderPlan } from '../support/render-plan';
 import { describeDoses, respondToLatest } from '../support/schedule-driver';
@@ -50,6 +51,15 @@ describe('marking a dose', () => {
     await pressButton(MARK_MORNING);
     await moveClock(services, `${TODAY} 23:59`);
     expect(services.notifier.deliveries).toHaveLength(2);
+  });
+
+  test('Mark all records the doses that are due at one time', async () => {
+    const { services } = await renderPlan({ now: `${TODAY} 08:05`, medicine: TWICE_DAILY });
+    await runAndSettle(() => addMedicine(services, buildMedicineInput({ name: 'Ursodiol' })));
+
+    await pressButton('Mark all 2 doses at 08:00 as taken');
+
+    expect(describeDoses(services, TODAY)).toEqual(['08:00 taken', '08:00 taken', '20:00 pending']);
   });
 
   test('plays a haptic', async () => {
@@ -185,6 +195,15 @@ describe('states', () => {
     expect(screen.getByText('in 4 days')).toBeOnTheScreen();
   });
 
+  test('the plan has ended', async () => {
+    await renderPlan({
+      addedAt: '2027-01-19 05:00',
+      now: `${TODAY} 07:00`,
+      medicine: { endDate: '2027-01-20' },
+    });
+    expect(screen.getByText('Your plan has ended')).toBeOnTheScreen();
+  });
+
   test('all medicines paused', async () => {
     const { services, medicineId } = await renderPlan({ now: `${TODAY} 07:00` });
     await runAndSettle(() => pauseMedicine(services, medicineId));
@@ -238,6 +257,14 @@ describe('states', () => {
 describe('past days', () => {
   const MISSED_WEEK = { addedAt: '2027-01-14 05:00', now: `${TODAY} 07:00` };
 
+  /** The response that launched the app, whose sync has since dismissed the notification. */
+  function respondToYesterdaysReminder(services, action) {
+    const { id, fireAt } = services.notifier.deliveries.at(-1);
+    return runAndSettle(() =>
+      services.notifier.sendResponse({ notificationId: id, action, deliveredAt: fireAt }),
+    );
+  }
+
   test('the calendar offers today and the 30 days before it', async () => {
     await renderPlan(MISSED_WEEK);
     await pressButton('Open past days');
@@ -268,14 +295,14 @@ describe('past days', () => {
   });
 
   test('tapping yesterday’s notification opens that day', async () => {
-    const { services } = await renderPlan({ ...MISSED_WEEK });
-    await runAndSettle(() => respondToLatest(services, 'open'));
+    const { services } = await renderPlan(MISSED_WEEK);
+    await respondToYesterdaysReminder(services, 'open');
     expect(screen.getByRole('heading', { name: 'Wednesday 20 January' })).toBeOnTheScreen();
   });
 
   test('an action that came too late leads to its day from a banner', async () => {
-    const { services } = await renderPlan({ ...MISSED_WEEK });
-    await runAndSettle(() => respondToLatest(services, 'taken'));
+    const { services } = await renderPlan(MISSED_WEEK);
+    await respondToYesterdaysReminder(services, 'taken');
 
     await pressButton(/^That reminder was for Wednesday 20 January/);
 

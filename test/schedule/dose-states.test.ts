@@ -86,6 +86,12 @@ describe('changing the taken time', () => {
     expect(formatInstant(getDose(services, NIGHT).takenAt!)).toBe('2027-01-22 00:10');
   });
 
+  test('reads 07:00 for last night’s dose as this morning, which is late', async () => {
+    const { services, doseId } = await createNightDose('2027-01-22 09:00');
+    setTakenTime(services, doseId, '07:00');
+    expect(getDose(services, NIGHT).state).toBe('late');
+  });
+
   test('rejects 00:10 for a 23:50 dose before midnight', async () => {
     const { services, doseId } = await createNightDose('2027-01-21 23:55');
     expect(() => setTakenTime(services, doseId, '00:10')).toThrow('still to come');
@@ -146,6 +152,13 @@ describe('closing a day', () => {
     await reopenAt(services, '2027-01-21 07:00');
     expect(describeDoses(services, '2027-01-21')).toEqual(['08:00 pending']);
     expect(await listReminderTimes(services, '2027-01-23')).toEqual(['08:00']);
+  });
+
+  test('a miss stays missed when the next day’s dose was taken before a flight west', async () => {
+    const { services } = await createMorningDose('2027-01-22 07:30');
+    markDose(services, getDose(services, '2027-01-22 08:00').id);
+    await reopenAt(services, '2027-01-21 23:30');
+    expect(describeDoses(services, '2027-01-21')).toEqual(['08:00 missed']);
   });
 
   test('a clock set back keeps a miss that the user set', async () => {

@@ -1,10 +1,10 @@
 import { createFormatter } from '@/models/formatter';
 import { describeEditEffect } from '@/models/medicine-edit';
-import { markDose } from '@/services/doses';
+import { markDose, setDoseStates, undoDose } from '@/services/doses';
 import {
   deleteMedicine,
   editMedicine,
-  loadMedicinePlan,
+  loadMedicineWithDoses,
   loadMedicines,
   pauseMedicine,
   resumeMedicine,
@@ -114,10 +114,44 @@ describe('editing the times', () => {
     expect(await listReminderTimes(services, TODAY)).toEqual(['09:00']);
   });
 
+  test('a postponed dose has its follow-up after the new time', async () => {
+    const { services, medicineId } = await createPlanAt('08:05', ['08:00']);
+    editMedicine(
+      services,
+      medicineId,
+      buildMedicineInput({ times: ['20:00'], followUpMinutes: 15 }),
+    );
+    expect(await listReminderTimes(services, TODAY)).toEqual(['20:00', '20:15']);
+  });
+
+  test('a snooze keeps the reminder of a postponed dose', async () => {
+    const { services, medicineId } = await createPlanAt('08:05', ['08:00']);
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['20:00'] }));
+    await respondToLatest(services, 'snooze');
+    expect(await listReminderTimes(services, TODAY)).toEqual(['08:15', '20:00']);
+  });
+
+  test('a postponed dose is reminded with its new time and amount', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['08:00']);
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['20:00'], doseAmount: 1 }));
+    await waitUntilIdle(services);
+    expect(services.notifier.scheduled[0]?.payload).toMatchObject({
+      title: 'Time for your 20:00 dose',
+      body: '1 mg',
+    });
+  });
+
+  test('removing a skipped time keeps the day’s other dose', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['08:00', '20:00']);
+    setDoseStates(services, [getDose(services, `${TODAY} 08:00`).id], 'skipped');
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['20:00'] }));
+    expect(describeDoses(services, TODAY)).toEqual(['08:00 skipped', '20:00 pending']);
+  });
+
   test('the editor’s note names the next dose and the first one on the new schedule', async () => {
     const { services, medicineId } = await createPlanAt('15:00', ['20:00']);
     const note = describeEditEffect(
-      loadMedicinePlan(services, medicineId)!,
+      loadMedicineWithDoses(services, medicineId)!,
       buildMedicineInput({ times: ['08:00'] }),
       getScheduleTime(services),
       createFormatter(BRITISH_LOCALE),
@@ -167,6 +201,24 @@ describe('editing other fields', () => {
     expect(listAllDoses(services).map((dose) => dose.plannedDate)).toEqual([TODAY, '2027-01-25']);
   });
 
+  test('restarting an ended medicine records the gap as a pause', async () => {
+    const { services, medicineId } = await createPlan(`${TODAY} 05:00`, { endDate: TODAY });
+    await reopenAt(services, '2027-03-01 05:00');
+
+    editMedicine(services, medicineId, buildMedicineInput({ endDate: null }));
+
+    expect(services.getDatabase().select().from(medicinePauses).all()).toMatchObject([
+      { startedAt: parseDateTime(`${TOMORROW} 00:00`), endedAt: parseDateTime('2027-03-01 05:00') },
+    ]);
+  });
+
+  test('a dose taken early and then undone gets the amount of an edit in between', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['20:00'], ['20:00']);
+    editMedicine(services, medicineId, buildMedicineInput({ times: ['20:00'], doseAmount: 1 }));
+    undoDose(services, getDose(services, `${TODAY} 20:00`).id);
+    expect(getDose(services, `${TODAY} 20:00`)).toMatchObject({ state: 'pending', doseAmount: 1 });
+  });
+
   test('turning reminders off cancels them and keeps the doses', async () => {
     const { services, medicineId } = await createPlanAt('07:00', ['08:00']);
     editMedicine(services, medicineId, buildMedicineInput({ remindersOn: false }));
@@ -207,6 +259,13 @@ describe.each([
     stopMedicine(services, medicineId);
     await waitUntilIdle(services);
     expect(services.notifier.tray.size).toBe(0);
+  });
+
+  test('removes a dose taken early once it is undone', async () => {
+    const { services, medicineId } = await createPlanAt('10:00', ['20:00'], ['20:00']);
+    stopMedicine(services, medicineId);
+    undoDose(services, getDose(services, `${TODAY} 20:00`).id);
+    expect(listAllDoses(services)).toEqual([]);
   });
 
   test('generates nothing afterwards', async () => {

@@ -10,7 +10,6 @@ import {
   describeDoses,
   getDose,
   listReminderTimes,
-  reopenAt,
   respondToLatest,
 } from '../support/schedule-driver';
 import { launchServices, setClock } from '../support/test-services';
@@ -97,7 +96,7 @@ test('an action refills the notification slots', async () => {
 describe('after the dose’s day has closed', () => {
   async function createEveningReminder(now: string) {
     const { services } = await createPlan(`${TODAY} 07:00`, { times: ['22:00'] });
-    await reopenAt(services, now);
+    await setClock(services, now);
     return services;
   }
 

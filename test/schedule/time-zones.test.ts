@@ -79,6 +79,13 @@ test('pending doses follow the wall clock after a flight', async () => {
   expect(formatInstant(getDose(services, '2027-01-22 08:00').scheduledAt)).toBe('2027-01-22 08:00');
 });
 
+test('a dose whose time a flight jumps over is reminded of at once', async () => {
+  const { services } = await createPlan('2027-01-21 10:00');
+  simulateEastwardFlight(services);
+  await syncSchedule(services, 'full');
+  expect(await listReminderTimes(services, '2027-01-21')).toEqual(['10:01']);
+});
+
 test('a recorded dose keeps its instant and its shown times after a flight', async () => {
   const { services } = await createPlan('2027-01-21 07:00');
   await reopenAt(services, '2027-01-21 08:04');

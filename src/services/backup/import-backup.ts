@@ -1,6 +1,6 @@
 import { createScheduleTime } from '@/models/dose-day';
 import type { Database } from '@/storage/database';
-import { deletePendingDosesAfter } from '@/storage/dose-repository';
+import { deleteDose, listPendingDoses } from '@/storage/dose-repository';
 import { listMedicines } from '@/storage/medicine-repository';
 import { copyRecords } from '@/storage/record-tables';
 
@@ -18,7 +18,11 @@ const FILE_PROGRESS_FRACTION = 0.7;
 /** Leaves the time between the export and now without doses, as a pause would. */
 function restartSchedule(services: Services, database: Database, backup: StagedBackup): void {
   const time = createScheduleTime(services.clock.getTime(), backup.settings.dayBoundaryHour);
-  deletePendingDosesAfter(database, backup.summary.exportedAt);
+  for (const { id, scheduledAt, doseDate } of listPendingDoses(database)) {
+    // `replanMedicine` fits the rest of today, where an edit may have kept a dose at an old time.
+    const isLaterToday = doseDate === time.today && scheduledAt > time.now;
+    if (scheduledAt > backup.summary.exportedAt && !isLaterToday) deleteDose(database, id);
+  }
   for (const medicine of listMedicines(database)) replanMedicine(services, medicine, time);
   advanceSchedule(services, time);
 }

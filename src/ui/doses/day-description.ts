@@ -1,4 +1,4 @@
-import { calculateAdherence, type DayCounts, type DayStatus } from '@/models/adherence';
+import { getDayProgress, type DayCounts, type DayStatus } from '@/models/adherence';
 import type { Formatter } from '@/models/formatter';
 import type { LocalDate } from '@/models/local-date';
 
@@ -10,13 +10,6 @@ const DAY_STATUS_LABELS: Record<DayStatus, string> = {
   future: 'Planned',
   none: 'No doses',
 };
-
-/** The doses of a day that were taken, and all its doses, pending ones included. */
-export function getDayProgress(counts: DayCounts | undefined): { taken: number; total: number } {
-  if (counts === undefined) return { taken: 0, total: 0 };
-  const { takenCount, finalCount } = calculateAdherence(counts);
-  return { taken: takenCount, total: finalCount + counts.pending };
-}
 
 /** The spoken label of a day cell: `Wednesday 9 December, Some taken, 2 of 3`. */
 export function describeDay(

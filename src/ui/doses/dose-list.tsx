@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useDoseActions } from '@/hooks/use-dose-actions';
 import { useFormatter, useScheduleTime } from '@/hooks/use-session';
@@ -12,8 +13,10 @@ import { groupBy } from '@/models/group-by';
 import type { LocalDate } from '@/models/local-date';
 import type { Medicine } from '@/models/medicine';
 import type { DayDoses } from '@/models/today-overview';
+import { Button } from '@/ui/components/button';
 import { SectionHeading } from '@/ui/components/section-heading';
 import type { ColorName } from '@/ui/tokens/colors';
+import { SPACING } from '@/ui/tokens/layout';
 
 import { DoseRow } from './dose-row';
 import { DoseSheet } from './dose-sheet';
@@ -49,6 +52,7 @@ export function DoseList({ date, doses, medicines }: DayDoses): ReactElement {
 
   const findMedicine = (dose: Dose): Medicine | undefined =>
     medicines.find((medicine) => medicine.id === dose.medicineId);
+  const isDue = (dose: Dose): boolean => dose.state === 'pending' && dose.scheduledAt <= time.now;
   const groups = groupBy(doses, (dose) => `${dose.plannedDate} ${dose.plannedTime}`);
   const openDose = doses.find((dose) => dose.id === openDoseId);
   const openMedicine = openDose && findMedicine(openDose);
@@ -58,15 +62,31 @@ export function DoseList({ date, doses, medicines }: DayDoses): ReactElement {
       {[...groups].map(([groupKey, groupDoses]) => {
         const { status, color } = describeTimeGroup(groupDoses, date, time);
         const groupTime = formatGroupTime(groupDoses[0], date, formatter);
+        const dueDoses = groupDoses.filter(isDue);
         return (
           <Fragment key={groupKey}>
-            <SectionHeading title={status ? `${groupTime} · ${status}` : groupTime} color={color} />
+            <View style={styles.heading}>
+              <SectionHeading
+                title={status ? `${groupTime} · ${status}` : groupTime}
+                color={color}
+              />
+              {dueDoses.length > 1 && (
+                <Button
+                  label="Mark all"
+                  aria-label={`Mark all ${dueDoses.length} doses at ${groupTime} as taken`}
+                  variant="text"
+                  size="medium"
+                  onPress={() => actions.markTaken(...dueDoses)}
+                  style={styles.markAll}
+                />
+              )}
+            </View>
             {groupDoses.map((dose) => (
               <DoseRow
                 key={dose.id}
                 dose={dose}
                 notes={findMedicine(dose)?.notes ?? null}
-                isDue={dose.state === 'pending' && dose.scheduledAt <= time.now}
+                isDue={isDue(dose)}
                 isEditable={isDayEditable(dose.doseDate, time.today)}
                 onMark={actions.markTaken}
                 onOpen={setOpenDoseId}
@@ -88,3 +108,9 @@ export function DoseList({ date, doses, medicines }: DayDoses): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  // The button overhangs the heading, so that the rows stay in place when it goes.
+  markAll: { marginTop: -SPACING.sm, marginBottom: -SPACING.lg, paddingHorizontal: SPACING.md },
+});

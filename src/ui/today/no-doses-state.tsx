@@ -7,18 +7,27 @@ import { EmptyState } from '@/ui/components/empty-state';
 import { RestIllustration } from '@/ui/illustrations/rest-illustration';
 
 const DESCRIPTIONS = {
-  tick: { title: 'Your plan has ended', message: 'Every medicine has reached its end date.' },
-  pause: {
+  ended: {
+    sign: 'tick',
+    title: 'Your plan has ended',
+    message: 'Every medicine has reached its end date.',
+  },
+  paused: {
+    sign: 'pause',
     title: 'All medicines are paused',
     message: 'Doses and reminders return when you resume a medicine.',
   },
-  leaf: { title: 'Nothing due today', message: 'Your plan has no doses for this day.' },
-};
+  nothingDue: {
+    sign: 'leaf',
+    title: 'Nothing due today',
+    message: 'Your plan has no doses for this day.',
+  },
+} as const;
 
-function getSign(medicines: Medicine[], today: LocalDate): keyof typeof DESCRIPTIONS {
+function getNoDosesReason(medicines: Medicine[], today: LocalDate): keyof typeof DESCRIPTIONS {
   const currentMedicines = medicines.filter((medicine) => !hasMedicineEnded(medicine, today));
-  if (currentMedicines.length === 0) return 'tick';
-  return currentMedicines.every((medicine) => medicine.paused) ? 'pause' : 'leaf';
+  if (currentMedicines.length === 0) return 'ended';
+  return currentMedicines.every((medicine) => medicine.paused) ? 'paused' : 'nothingDue';
 }
 
 interface Props {
@@ -28,11 +37,11 @@ interface Props {
 
 /** Explains why a plan that has medicines has no dose today. */
 export function NoDosesState({ medicines, today }: Props): ReactElement {
-  const sign = getSign(medicines, today);
+  const { sign, ...texts } = DESCRIPTIONS[getNoDosesReason(medicines, today)];
   return (
     <EmptyState
       illustration={<RestIllustration sign={sign} />}
-      {...DESCRIPTIONS[sign]}
+      {...texts}
       action={{ label: 'View medicines', onPress: () => router.push('/medicines') }}
     />
   );

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter, useSession } from '@/hooks/use-session';
+import { getDayProgress } from '@/models/adherence';
 import { formatCountdown, formatDoseTime } from '@/models/dose-timing';
 import type { TodayOverview } from '@/models/today-overview';
 import { ProgressRing } from '@/ui/charts/progress-ring';
 import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
 import { Icon } from '@/ui/components/icon';
-import { getDayProgress } from '@/ui/doses/day-description';
 import { createStylesHook } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens/layout';
 

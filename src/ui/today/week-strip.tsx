@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
-import { getDayStatus, type DayCounts } from '@/models/adherence';
+import { getDayProgress, getDayStatus, type DayCounts } from '@/models/adherence';
 import { getWeekdayName } from '@/models/formatter';
 import {
   addDaysToDate,
@@ -14,7 +14,7 @@ import {
 import { ProgressRing } from '@/ui/charts/progress-ring';
 import { AppText } from '@/ui/components/app-text';
 import { Touchable } from '@/ui/components/touchable';
-import { describeDay, getDayProgress } from '@/ui/doses/day-description';
+import { describeDay } from '@/ui/doses/day-description';
 import { DAY_TEXT_COLORS, DaySwatch } from '@/ui/doses/day-swatch';
 import { DoseStateMark } from '@/ui/doses/dose-state-mark';
 import { useWeekRowMargin } from '@/ui/doses/use-week-row-margin';

@@ -6,13 +6,13 @@ import { useDataQuery } from '@/hooks/use-data-query';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter, useScheduleTime } from '@/hooks/use-session';
 import { useWrite } from '@/hooks/use-write';
-import { describeEditEffect, type MedicinePlan } from '@/models/medicine-edit';
+import { describeEditEffect, type MedicineWithDoses } from '@/models/medicine-edit';
 import { createMedicineValues } from '@/models/medicine-form';
 import { useShowToast } from '@/providers/toast-provider';
 import {
   deleteMedicine,
   editMedicine,
-  loadMedicinePlan,
+  loadMedicineWithDoses,
   pauseMedicine,
   resumeMedicine,
 } from '@/services/medicines';
@@ -26,7 +26,7 @@ import { MedicineForm } from '@/ui/medicines/medicine-form';
 
 const TITLE = 'Edit medicine';
 
-function MedicineEditor({ plan }: { plan: MedicinePlan }): ReactElement {
+function MedicineEditor({ plan }: { plan: MedicineWithDoses }): ReactElement {
   const editor = useEditor();
   const formatter = useFormatter();
   const time = useScheduleTime();
@@ -79,8 +79,8 @@ function MedicineEditor({ plan }: { plan: MedicinePlan }): ReactElement {
 
 export default function EditMedicineRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useDataQuery(['schedule', 'medicinePlan', id], (services) =>
-    loadMedicinePlan(services, id),
+  const query = useDataQuery(['schedule', 'medicineWithDoses', id], (services) =>
+    loadMedicineWithDoses(services, id),
   );
   if (query.data) return <MedicineEditor plan={query.data} />;
   return (
