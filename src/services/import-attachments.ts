@@ -1,5 +1,5 @@
 import type { Attachment, EntryReference } from '@/models/attachment';
-import type { ImportReport } from '@/models/attachment-import';
+import type { AttachmentSource, ImportReport } from '@/models/attachment-import';
 import { getUserMessage } from '@/models/user-error';
 import type { PickedFile } from '@/platform/media-picker';
 import { insertAttachment } from '@/storage/attachment-repository';
@@ -15,12 +15,13 @@ const STORAGE_FAILURE_MESSAGE = 'The file could not be stored. Check the phoneâ€
 async function createAttachment(
   services: Services,
   { uri, name }: PickedFile,
+  source: AttachmentSource,
   entry: EntryReference | null,
 ): Promise<Attachment> {
   const id = services.crypto.createUuid();
   return {
     id,
-    ...(await storePickedFile(services, uri, id)),
+    ...(await storePickedFile(services, uri, id, source)),
     ...createOwnerFields(entry),
     originalName: name,
     takenAt: services.clock.getTime(),
@@ -35,6 +36,7 @@ async function createAttachment(
 export async function importAttachments(
   services: Services,
   pickedFiles: readonly PickedFile[],
+  source: AttachmentSource,
   entry: EntryReference | null,
   control: JobControl,
 ): Promise<ImportReport> {
@@ -44,7 +46,7 @@ export async function importAttachments(
       const label = `Adding file ${index + 1} of ${pickedFiles.length}`;
       await reportProgress(control, { label, fraction: index / pickedFiles.length });
       try {
-        report.attachments.push(await createAttachment(services, file, entry));
+        report.attachments.push(await createAttachment(services, file, source, entry));
       } catch (error) {
         services.logger.logError('importAttachment', error);
         const message = getUserMessage(error, STORAGE_FAILURE_MESSAGE);

@@ -49,7 +49,8 @@ export async function pickAttachments(
 ): Promise<PickOutcome> {
   const result = await openPicker(services, source, target);
   if (result.status !== 'picked') return result;
-  const report = await importAttachments(services, result.files, getTargetEntry(target), control);
+  const entry = getTargetEntry(target);
+  const report = await importAttachments(services, result.files, source, entry, control);
   return { status: 'imported', report };
 }
 
@@ -63,7 +64,14 @@ export async function recoverInterruptedPick(
   const target = importTargetSchema.parse(JSON.parse(targetJson));
   const photos = await services.mediaPicker.takePendingPhotos();
   const control = { signal: new AbortController().signal, onProgress: () => undefined };
-  const report = await importAttachments(services, photos, getTargetEntry(target), control);
+  // A pending result does not name its picker, so each photo counts as the camera's only copy.
+  const report = await importAttachments(
+    services,
+    photos,
+    'camera',
+    getTargetEntry(target),
+    control,
+  );
   return { target, report };
 }
 

@@ -1,4 +1,5 @@
 import type { Attachment } from '@/models/attachment';
+import type { AttachmentSource } from '@/models/attachment-import';
 import {
   detectFileType,
   hasPdfTrailer,
@@ -107,10 +108,14 @@ export async function storePickedFile(
   services: Services,
   uri: string,
   id: string,
+  source: AttachmentSource,
 ): Promise<StoredFile> {
   const sizeBytes = services.files.getSize(uri);
   if (sizeBytes === 0) throw new UserError('The file is empty.');
-  if (sizeBytes > MAX_IMPORT_BYTES) throw new UserError('File too large. The limit is 20 MB.');
+  // The user cannot choose a camera photo's size, and a refusal would delete its only copy.
+  if (source !== 'camera' && sizeBytes > MAX_IMPORT_BYTES) {
+    throw new UserError('File too large. The limit is 20 MB.');
+  }
   const fileType = detectFileType(readRange(services.files, uri, 0, HEADER_BYTE_COUNT));
   if (fileType === null) {
     throw new UserError('This file type is not supported. Use PDF, JPEG, PNG, HEIC, WebP or GIF.');

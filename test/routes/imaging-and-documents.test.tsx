@@ -141,6 +141,24 @@ describe('when Android ends the app behind the camera', () => {
 });
 
 describe('adding from Documents', () => {
+  test('dismissing the sheet during an import keeps the photo', async () => {
+    await renderApp(services, DOCUMENTS_URL);
+    const { takePhoto: takeQueuedPhoto } = services.mediaPicker;
+    let closeCamera = (): void => undefined;
+    services.mediaPicker.takePhoto = () =>
+      new Promise<void>((resolve) => (closeCamera = resolve)).then(takeQueuedPhoto);
+    services.mediaPicker.queueFiles(buildPhoto());
+    await pressButton('Add document');
+    await pressButton(/^Take a photo/);
+
+    await pressButton('Close sheet');
+    closeCamera();
+    await settleApp();
+    await settleApp();
+
+    expect(loadDocuments(services)).toHaveLength(1);
+  });
+
   test('a denied camera shows a message and a link to settings', async () => {
     await renderApp(services, DOCUMENTS_URL);
     services.mediaPicker.queueDenial();

@@ -51,6 +51,12 @@ test('a file of exactly 20 MB is accepted', async () => {
   expect(failures).toEqual([]);
 });
 
+test('a camera photo above 20 MB is accepted', async () => {
+  const photo = buildPhoto(8000, 6000, TWENTY_MEGABYTES + 1);
+  const { attachments } = await importFiles(services, [photo], { source: 'camera' });
+  expect(attachments).toMatchObject([{ width: 2400, height: 1800 }]);
+});
+
 test.each<[string, FileContent]>([
   ['File too large', buildPhoto(800, 600, TWENTY_MEGABYTES + 1)],
   ['The file is empty', buildTextFile('empty.pdf', '')],

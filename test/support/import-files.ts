@@ -1,5 +1,5 @@
 import type { Attachment, EntryReference } from '@/models/attachment';
-import type { ImportReport } from '@/models/attachment-import';
+import type { AttachmentSource, ImportReport } from '@/models/attachment-import';
 import type { JobControl } from '@/services/job';
 import { pickAttachments } from '@/services/pick-attachments';
 
@@ -8,6 +8,7 @@ import { buildPhoto } from './record-builders';
 import type { TestServices } from './test-services';
 
 interface ImportOptions {
+  source?: AttachmentSource;
   entry?: EntryReference;
   control?: JobControl;
 }
@@ -16,12 +17,12 @@ interface ImportOptions {
 export async function importFiles(
   services: TestServices,
   contents: FileContent[],
-  { entry, control }: ImportOptions = {},
+  { source = 'file', entry, control }: ImportOptions = {},
 ): Promise<ImportReport> {
   services.mediaPicker.queueFiles(...contents);
   const outcome = await pickAttachments(
     services,
-    'file',
+    source,
     entry ? { kind: 'entry', entry } : { kind: 'documents' },
     control ?? { signal: new AbortController().signal, onProgress: () => undefined },
   );

@@ -63,8 +63,13 @@ export function AddDocumentSheet({ getTarget, onAdded, onClose }: Props): ReactE
     },
   });
 
+  function closeUnlessImporting(): void {
+    // Unmounting cancels the import, which deletes a photo that exists nowhere else.
+    if (job.progress === null) onClose();
+  }
+
   return (
-    <Sheet title="Add a document" message="It stays on this phone." onClose={onClose}>
+    <Sheet title="Add a document" message="It stays on this phone." onClose={closeUnlessImporting}>
       {job.errorMessage ? <Banner icon="error" tint="error" message={job.errorMessage} /> : null}
       {job.report && <ImportOutcome report={job.report} />}
       {job.deniedSource && (
