@@ -1,6 +1,6 @@
 import type { Settings } from '@/models/settings';
 import { compactDatabase, deleteBookkeeping } from '@/storage/backup-repository';
-import { deleteMetadata, setMetadata } from '@/storage/bookkeeping-repository';
+import { deleteMetadata, getMetadata, setMetadata } from '@/storage/bookkeeping-repository';
 import type { Database } from '@/storage/database';
 import { deleteRecords } from '@/storage/record-tables';
 
@@ -10,36 +10,51 @@ import type { Services } from './services';
 import { getCommittedSettingsJson, storeSettingsJson } from './settings';
 import { syncSchedule } from './sync-schedule';
 
+/** Resolves to false if `step` fails, and logs the error. */
+async function runStep(
+  { logger }: Services,
+  operation: string,
+  step: () => void | Promise<void>,
+): Promise<boolean> {
+  try {
+    await step();
+    return true;
+  } catch (error) {
+    logger.logError(operation, error);
+    return false;
+  }
+}
+
+async function replaceExternalState(services: Services, settingsJson: string): Promise<void> {
+  const { keyValueStore, notifier } = services;
+  const stepResults = [
+    await runStep(services, 'replaceSettings', async () => {
+      await keyValueStore.clear();
+      await storeSettingsJson(services, settingsJson);
+    }),
+    await runStep(services, 'cancelNotifications', () => notifier.cancelAll()),
+    await runStep(services, 'dismissNotifications', () => notifier.dismissAll()),
+  ];
+  if (stepResults.includes(false)) return;
+  await runStep(services, 'deleteCommittedSettings', () =>
+    deleteMetadata(services.getDatabase(), 'committedSettings'),
+  );
+}
+
 /**
- * Brings everything outside the database in line with a committed replacement, if there is one.
- * Each step is idempotent, and a failed one is logged. The committed settings stay in the database
- * until every step has succeeded, so the next launch repeats the steps after a failure or a kill.
+ * Finishes a committed replacement, if there is one. Each part is idempotent and keeps its metadata
+ * key until it succeeds, so the next launch repeats it after a failure or a kill. Compaction has a
+ * key of its own, because it fails at every launch while the disk is nearly full.
  */
 export async function finishReplacement(services: Services): Promise<void> {
-  const { keyValueStore, logger, notifier } = services;
   const database = services.getDatabase();
   const settingsJson = getCommittedSettingsJson(services);
-  if (settingsJson === null) return;
-
-  let hasFailed = false;
-  async function runStep(operation: string, step: () => void | Promise<void>): Promise<void> {
-    try {
-      await step();
-    } catch (error) {
-      logger.logError(operation, error);
-      hasFailed = true;
-    }
-  }
-
-  await runStep('replaceSettings', async () => {
-    await keyValueStore.clear();
-    await storeSettingsJson(services, settingsJson);
+  if (settingsJson !== null) await replaceExternalState(services, settingsJson);
+  if (getMetadata(database, 'pendingCompaction') === null) return;
+  await runStep(services, 'compactDatabase', () => {
+    compactDatabase(database);
+    deleteMetadata(database, 'pendingCompaction');
   });
-  await runStep('cancelNotifications', () => notifier.cancelAll());
-  await runStep('dismissNotifications', () => notifier.dismissAll());
-  await runStep('compactDatabase', () => compactDatabase(database));
-  if (hasFailed) return;
-  await runStep('finishReplacement', () => deleteMetadata(database, 'importedSettings'));
 }
 
 /**
@@ -56,7 +71,8 @@ export async function replaceData(
     database.transaction(() => {
       deleteRecords(database);
       deleteBookkeeping(database);
-      setMetadata(database, 'importedSettings', JSON.stringify(settings));
+      setMetadata(database, 'committedSettings', JSON.stringify(settings));
+      setMetadata(database, 'pendingCompaction', 'true');
       insertRecords?.(database);
     });
 
@@ -65,9 +81,7 @@ export async function replaceData(
     services.settingsStore.setState(settings);
     publishChange(services, 'schedule', 'records', 'checkups');
     removeUnreferencedAttachments(services);
-    await finishReplacement(services).catch((error: unknown) =>
-      services.logger.logError('finishReplacement', error),
-    );
+    await runStep(services, 'finishReplacement', () => finishReplacement(services));
   });
   await syncSchedule(services, 'full');
 }

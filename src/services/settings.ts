@@ -12,7 +12,7 @@ const SETTINGS_KEY = 'settings';
  * precedence over the key-value store until `finishReplacement` has copied them there.
  */
 export function getCommittedSettingsJson(services: Services): string | null {
-  return getMetadata(services.getDatabase(), 'importedSettings');
+  return getMetadata(services.getDatabase(), 'committedSettings');
 }
 
 export function storeSettingsJson({ keyValueStore }: Services, json: string): Promise<void> {
@@ -34,7 +34,7 @@ export async function updateSettings(
     const settings = settingsSchema.parse({ ...services.settingsStore.getState(), ...changes });
     const json = JSON.stringify(settings);
     if (getCommittedSettingsJson(services) === null) await storeSettingsJson(services, json);
-    else setMetadata(services.getDatabase(), 'importedSettings', json);
+    else setMetadata(services.getDatabase(), 'committedSettings', json);
     services.settingsStore.setState(settings);
   });
   publishChange(services, 'schedule');

@@ -11,7 +11,9 @@ export type MetadataKey =
   /** The dose day of the last notification action that arrived too late to be recorded. */
   | 'expiredActionDate'
   /** The settings that an import or delete-all committed, as JSON, until they are copied to the key-value store. */
-  | 'importedSettings';
+  | 'committedSettings'
+  /** Present from an import or delete-all until the deleted rows are purged from the database file. */
+  | 'pendingCompaction';
 
 export function isResponseHandled(database: Database, key: string): boolean {
   const row = database.select().from(handledResponses).where(eq(handledResponses.key, key)).get();

@@ -56,6 +56,32 @@ test('the write-ahead log is truncated after the vacuum', async () => {
   expect(statements[statements.indexOf('VACUUM') + 1]).toBe('PRAGMA wal_checkpoint(TRUNCATE)');
 });
 
+describe('when the vacuum fails', () => {
+  let services: TestServices;
+  beforeEach(async () => {
+    services = await createUsedPhone();
+    services.sqlite.onQuery = (sql) => {
+      if (sql === 'VACUUM') throw new Error('database or disk is full');
+    };
+    await deleteAllData(services);
+  });
+
+  test('a relaunch does not clear the key-value store or the notifications again', async () => {
+    await services.keyValueStore.setItem('laterKey', 'later value');
+    const dismissAll = jest.spyOn(services.notifier, 'dismissAll');
+    await relaunchApp(services);
+    expect(await services.keyValueStore.getItem('laterKey')).toBe('later value');
+    expect(dismissAll).not.toHaveBeenCalled();
+  });
+
+  test('a relaunch repeats it', async () => {
+    const statements: string[] = [];
+    services.sqlite.onQuery = (sql) => statements.push(sql);
+    await relaunchApp(services);
+    expect(statements).toContain('VACUUM');
+  });
+});
+
 test('bookkeeping rows and in-memory state are cleared', async () => {
   const services = await createUsedPhone();
   recordHandledResponse(services.getDatabase(), 'response', services.clock.getTime());
