@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { hasRecords } from '@/models/record-counts';
 import { loadRecordCounts } from '@/services/record-counts';
+import { updateSettings } from '@/services/settings';
 
 import { createSourcePhone } from '../support/backup-data';
 import { pressButton, renderApp, settleApp, typeText } from '../support/render-app';
@@ -52,4 +53,9 @@ test('a failure is shown and keeps the data', async () => {
 test('the screen offers an export first', async () => {
   await pressButton(/Export a back-up first/);
   expect(screen).toHavePathname('/backup/export');
+});
+
+test('after an export, the screen asks for a check that the file was saved', async () => {
+  await act(() => updateSettings(services, { lastBackupAt: services.clock.getTime() }));
+  expect(screen.getByText(/Check that the file was saved before you delete/)).toBeOnTheScreen();
 });

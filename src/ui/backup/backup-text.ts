@@ -23,6 +23,12 @@ export function formatLastBackup(lastBackupAt: number | null, formatter: Formatt
     : `Last exported ${formatDateTime(lastBackupAt, formatter)}`;
 }
 
+/** `lastBackupAt` is also set after a cancelled share sheet, so only the user can confirm the file. */
+export function formatBackupReminder(lastBackupAt: number | null, formatter: Formatter): string {
+  const text = formatLastBackup(lastBackupAt, formatter);
+  return lastBackupAt === null ? text : `${text}. Check that the file was saved before you delete.`;
+}
+
 /** `0.4 MB`, rounded up so that no file shows as empty. */
 export function formatMegabytes(byteCount: number, formatter: Formatter): string {
   return `${formatter.formatNumber(Math.ceil(byteCount / 100_000) / 10)} MB`;

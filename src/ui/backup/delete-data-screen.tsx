@@ -14,7 +14,7 @@ import { StackScreen } from '@/ui/components/stack-screen';
 import { TextField } from '@/ui/components/text-field';
 import { DeleteIllustration } from '@/ui/illustrations/delete-illustration';
 
-import { formatLastBackup } from './backup-text';
+import { formatBackupReminder } from './backup-text';
 import { Introduction, INTRODUCTION_ILLUSTRATION_SIZE } from './introduction';
 import { RecordCountGrid } from './record-count-grid';
 
@@ -75,7 +75,7 @@ export function DeleteDataScreen({
                 icon="share"
                 tint="caution"
                 title="Export a back-up first"
-                subtitle={formatLastBackup(lastBackupAt, formatter)}
+                subtitle={formatBackupReminder(lastBackupAt, formatter)}
                 onPress={onExport}
               />
             </ListGroup>
