@@ -1,8 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { mediaPicker } from '@/platform/expo/media-picker';
 
+import { setPlatform } from './support/phone-state';
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
@@ -18,7 +22,7 @@ const PHOTO_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/photo.jpg
 const PHOTO_FILES = [{ uri: 'file:///cache/photo.jpg', name: null }];
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
   imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -47,7 +51,8 @@ test('closing the photo library is a cancellation', async () => {
   expect(await mediaPicker.pickPhotos()).toEqual({ status: 'cancelled' });
 });
 
-test('documents are PDFs or images, copied to the cache', async () => {
+test('on Android, documents are PDFs or images, copied to the cache', async () => {
+  setPlatform('android');
   const file = { uri: 'file:///cache/1.pdf', name: 'Lab.pdf' };
   getDocument.mockResolvedValue({ canceled: false, assets: [{ ...file, size: 3 }] });
   expect(await mediaPicker.pickDocuments()).toEqual({ status: 'picked', files: [file] });
@@ -56,6 +61,21 @@ test('documents are PDFs or images, copied to the cache', async () => {
     multiple: true,
     copyToCacheDirectory: true,
   });
+});
+
+test('on iOS, the system’s copy of a document is moved to the cache', async () => {
+  setPlatform('ios');
+  const systemCopy = new File(Paths.document, 'Lab.pdf');
+  systemCopy.write('%PDF');
+  const assets = [{ uri: systemCopy.uri, name: 'Lab.pdf' }];
+  getDocument.mockResolvedValue({ canceled: false, assets });
+
+  const result = await mediaPicker.pickDocuments();
+
+  const cachedFile = new File(Paths.cache, 'uuid.pdf');
+  expect(getDocument.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+  expect(result).toEqual({ status: 'picked', files: [{ uri: cachedFile.uri, name: 'Lab.pdf' }] });
+  expect([systemCopy.exists, cachedFile.exists]).toEqual([false, true]);
 });
 
 test.each([

@@ -1,4 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync, type DocumentPickerOptions } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -8,6 +10,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { MediaPicker, PickedFile, PickResult } from '../media-picker';
 
@@ -26,10 +29,24 @@ function toPickResult(result: ImagePickerResult): PickResult {
   return { status: 'picked', files: result.assets.map(toPickedFile) };
 }
 
+async function moveToCache({ uri, name }: PickedFile): Promise<PickedFile> {
+  const source = new File(uri);
+  const target = new File(Paths.cache, `${randomUUID()}${source.extension}`);
+  await source.move(target);
+  return { uri: target.uri, name };
+}
+
 async function pickFiles(options: DocumentPickerOptions): Promise<PickResult> {
-  const result = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
+  // iOS always copies a picked file into tmp/, which delete-all does not clear, and
+  // `copyToCacheDirectory` would leave that copy behind. Android returns the original without it.
+  const isCopiedBySystem = Platform.OS === 'ios';
+  const result = await getDocumentAsync({ ...options, copyToCacheDirectory: !isCopiedBySystem });
   if (result.canceled) return { status: 'cancelled' };
-  return { status: 'picked', files: result.assets.map(({ uri, name }) => ({ uri, name })) };
+  const files = result.assets.map(({ uri, name }) => ({ uri, name }));
+  return {
+    status: 'picked',
+    files: isCopiedBySystem ? await Promise.all(files.map(moveToCache)) : files,
+  };
 }
 
 export const mediaPicker: MediaPicker = {
