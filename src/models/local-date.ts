@@ -95,6 +95,24 @@ export function getWeekday(date: LocalDate): number {
   return new Date(toDayNumber(date) * DAY_MS).getUTCDay() || 7;
 }
 
+export function isDateInRange(date: LocalDate, { from, to }: DateRange): boolean {
+  return date >= from && date <= to;
+}
+
+export function compareOldestFirst(
+  first: { date: LocalDate },
+  second: { date: LocalDate },
+): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
+}
+
+export function compareNewestFirst(
+  first: { date: LocalDate },
+  second: { date: LocalDate },
+): number {
+  return compareOldestFirst(second, first);
+}
+
 export function listDates({ from, to }: DateRange): LocalDate[] {
   const firstDayNumber = toDayNumber(from);
   const length = Math.max(0, countDaysBetween(from, to) + 1);

@@ -1,6 +1,12 @@
 import type { Dose } from './dose';
 import { getMedicineSnapshot } from './dose-slots';
-import { toLocalDate, type DateRange, type LocalDate } from './local-date';
+import {
+  compareOldestFirst,
+  isDateInRange,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+} from './local-date';
 import type { Medicine, MedicinePause } from './medicine';
 import {
   findPeriodValue,
@@ -11,11 +17,13 @@ import {
 } from './schedule-history';
 
 export type DoseSnapshot = Pick<Dose, 'medicineName' | 'doseAmount' | 'doseUnit'>;
+type DatedSnapshot = DoseSnapshot & Pick<Dose, 'doseDate'>;
 export type MedicinePlan = DoseSnapshot & Schedule;
 
 export type MedicineEvent = { date: LocalDate } & (
   | { type: 'started' | 'paused' | 'resumed' | 'ended' | 'deleted' }
-  | { type: 'doseChanged'; previous: DoseSnapshot; next: DoseSnapshot }
+  /** `previous` is null if it held only before the range. */
+  | { type: 'doseChanged'; previous: DoseSnapshot | null; next: DoseSnapshot }
   | { type: 'scheduleChanged'; previous: Schedule; next: Schedule }
 );
 
@@ -37,8 +45,10 @@ export interface MedicineRecords {
   medicine: Medicine;
   /** Oldest first. */
   pauses: MedicinePause[];
+  /** The last dose before the range. */
+  baselineDose: DoseSnapshot | undefined;
   /** The first dose of the range and each one whose snapshot differs from the dose before it. */
-  snapshotDoses: (DoseSnapshot & Pick<Dose, 'doseDate'>)[];
+  snapshotDoses: DatedSnapshot[];
   plannedDays: PlannedDay[];
 }
 
@@ -71,17 +81,31 @@ function listAdjacentPairs<Item>(items: Item[]): [Item, Item][] {
   return items.slice(1).map((item, index) => [items[index] as Item, item]);
 }
 
+function isSameAmount(first: DoseSnapshot, second: DoseSnapshot): boolean {
+  return first.doseAmount === second.doseAmount && first.doseUnit === second.doseUnit;
+}
+
 function isSamePlan(first: MedicinePlan, second: MedicinePlan): boolean {
   return (
     first.medicineName === second.medicineName &&
-    first.doseAmount === second.doseAmount &&
-    first.doseUnit === second.doseUnit &&
+    isSameAmount(first, second) &&
     isSameSchedule(first, second)
   );
 }
 
-export function compareEventDates(first: MedicineEvent, second: MedicineEvent): number {
-  return Number(first.date > second.date) - Number(first.date < second.date);
+function listDoseChanges({ baselineDose, snapshotDoses }: MedicineRecords): MedicineEvent[] {
+  const createChange = (previous: DoseSnapshot | null, next: DatedSnapshot): MedicineEvent => ({
+    type: 'doseChanged',
+    date: next.doseDate,
+    previous,
+    next,
+  });
+  const [firstDose] = snapshotDoses;
+  const isFirstDoseChanged = baselineDose && firstDose && !isSameAmount(baselineDose, firstDose);
+  return [
+    ...(isFirstDoseChanged ? [createChange(null, firstDose)] : []),
+    ...listAdjacentPairs(snapshotDoses).map(([previous, next]) => createChange(previous, next)),
+  ];
 }
 
 export function createMedicineHistory(
@@ -89,15 +113,17 @@ export function createMedicineHistory(
   range: DateRange,
   today: LocalDate,
 ): MedicineHistory {
-  const { medicine, snapshotDoses, plannedDays } = records;
+  const { medicine, baselineDose, snapshotDoses, plannedDays } = records;
   const latestSchedule = { times: medicine.times, weekdays: medicine.weekdays };
   const latestPlan = { ...getMedicineSnapshot(medicine), ...latestSchedule };
   const schedulePeriods = listSchedulePeriods(plannedDays, latestSchedule);
-  const { medicineName, doseAmount, doseUnit } = snapshotDoses.at(-1) ?? latestPlan;
+  const { medicineName, doseAmount, doseUnit } = snapshotDoses.at(-1) ?? baselineDose ?? latestPlan;
   const schedule = findPeriodValue(schedulePeriods, range.to) ?? latestSchedule;
   const plan = { medicineName, doseAmount, doseUnit, ...schedule };
 
-  const stopEvent = findStopEvent(medicine);
+  const plannedStop = findStopEvent(medicine);
+  // The end date is the last day with doses, so the medicine is still being taken on that day.
+  const stopEvent = plannedStop?.type === 'ended' && plannedStop.date >= today ? null : plannedStop;
   const pauseEvents = listPauseEvents(records);
   const isStopped = stopEvent !== null && stopEvent.date <= range.to;
   const isPaused = pauseEvents.filter(({ date }) => date <= range.to).at(-1)?.type === 'paused';
@@ -105,9 +131,7 @@ export function createMedicineHistory(
   const events: MedicineEvent[] = [
     { type: 'started', date: medicine.startDate },
     ...pauseEvents,
-    ...listAdjacentPairs(snapshotDoses).map(
-      ([previous, next]) => ({ type: 'doseChanged', date: next.doseDate, previous, next }) as const,
-    ),
+    ...listDoseChanges(records),
     // A change on the first day would print a schedule that held only before the range.
     ...listAdjacentPairs(schedulePeriods)
       .filter(([, next]) => next.from > range.from)
@@ -125,8 +149,6 @@ export function createMedicineHistory(
     plan,
     upcomingPlan: hasUpcomingPlan ? latestPlan : null,
     status: isStopped ? 'stopped' : isPaused ? 'paused' : 'active',
-    events: events
-      .filter(({ date }) => date >= range.from && date <= range.to)
-      .sort(compareEventDates),
+    events: events.filter(({ date }) => isDateInRange(date, range)).sort(compareOldestFirst),
   };
 }

@@ -5,6 +5,8 @@ import { html, type Html, type HtmlContent } from './html';
 // iOS repeats no table header and ignores `break-after: avoid`. So a section is a list of blocks
 // that each stay on one page: the first holds the heading, and each table block its own header.
 
+const MIN_LAST_BLOCK_ROW_COUNT = 3;
+
 export interface Column {
   heading: HtmlContent;
   /** In percent. Columns without one share the remaining width. */
@@ -86,9 +88,17 @@ export function renderTable(columns: Column[], rows: Row[]): Html {
   </table>`;
 }
 
-/** Splits a long table into blocks of `blockRowCount` rows that each repeat the header. */
+/**
+ * Splits a long table into blocks of `blockRowCount` rows that each repeat the header. A last block
+ * of fewer than `MIN_LAST_BLOCK_ROW_COUNT` rows joins the one before it.
+ */
 export function renderTableBlocks(columns: Column[], rows: Row[], blockRowCount: number): Html[] {
-  return splitIntoChunks(rows, blockRowCount).map(
+  const chunks = splitIntoChunks(rows, blockRowCount);
+  const lastRowCount = chunks.at(-1)?.length ?? 0;
+  if (chunks.length > 1 && lastRowCount < MIN_LAST_BLOCK_ROW_COUNT) {
+    chunks.push(chunks.splice(-2).flat());
+  }
+  return chunks.map(
     (blockRows, index) =>
       html`<div class="${index > 0 && 'continued'}">${renderTable(columns, blockRows)}</div>`,
   );

@@ -1,10 +1,7 @@
 import type { Formatter } from '@/models/formatter';
+import { compareOldestFirst } from '@/models/local-date';
 import { formatDoseAmount, formatSchedule } from '@/models/medicine';
-import {
-  compareEventDates,
-  type DoseSnapshot,
-  type MedicineEvent,
-} from '@/models/medicine-history';
+import { type DoseSnapshot, type MedicineEvent } from '@/models/medicine-history';
 import type { ReportMedicine } from '@/models/report-data';
 
 import { renderDetail, renderSection, renderTableBlocks, type Column } from '../blocks';
@@ -34,6 +31,7 @@ function renderEvent(event: MedicineEvent, formatter: Formatter): HtmlContent {
     ];
   }
   if (event.type !== 'doseChanged') return EVENT_LABELS[event.type];
+  if (!event.previous) return `Dose changed to ${formatDoseAmount(event.next, formatter)}`;
 
   const isRenamed = event.previous.medicineName !== event.next.medicineName;
   const formatSnapshot = (snapshot: DoseSnapshot): string =>
@@ -45,13 +43,14 @@ function renderEvent(event: MedicineEvent, formatter: Formatter): HtmlContent {
 /** Returns the name that the medicine had just before `event`. */
 function getNameAtEvent({ events, plan }: ReportMedicine, event: MedicineEvent): string {
   const nextChange = events.slice(events.indexOf(event)).find(({ type }) => type === 'doseChanged');
-  return nextChange?.type === 'doseChanged' ? nextChange.previous.medicineName : plan.medicineName;
+  if (nextChange?.type !== 'doseChanged') return plan.medicineName;
+  return (nextChange.previous ?? nextChange.next).medicineName;
 }
 
 export function renderMedicineChanges(medicines: ReportMedicine[], formatter: Formatter): Html[] {
   const rows = medicines
     .flatMap((medicine) => medicine.events.map((event) => ({ medicine, event })))
-    .sort((first, second) => compareEventDates(first.event, second.event))
+    .sort((first, second) => compareOldestFirst(first.event, second.event))
     .reverse()
     .map(({ medicine, event }) => ({
       cells: [

@@ -41,13 +41,15 @@ function loadMedicineRecords(
   medicine: Medicine,
   range: DateRange,
 ): MedicineRecords {
-  // A medicine that was paused throughout the range has the plan of its last dose before it.
-  const lastDoseDate = findLastDose(database, medicine.id, range.to)?.doseDate ?? range.from;
-  const from = lastDoseDate < range.from ? lastDoseDate : range.from;
+  const baselineDose = findLastDose(database, medicine.id, addDaysToDate(range.from, -1));
+  const snapshotDoses = listSnapshotDoses(database, medicine.id, range);
+  // A medicine that was paused throughout the range has the schedule of its last dose before it.
+  const from = snapshotDoses.length === 0 && baselineDose ? baselineDose.doseDate : range.from;
   return {
     medicine,
     pauses: listPauses(database, medicine.id),
-    snapshotDoses: listSnapshotDoses(database, medicine.id, { from, to: range.to }),
+    baselineDose,
+    snapshotDoses,
     plannedDays: listPlannedDays(database, medicine.id, {
       from: addDaysToDate(from, -SCHEDULE_CONTEXT_DAY_COUNT),
       to: addDaysToDate(range.to, SCHEDULE_CONTEXT_DAY_COUNT),
