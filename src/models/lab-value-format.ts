@@ -29,18 +29,17 @@ function formatWithTrailingZeros(value: number, digitCount: number, formatter: F
   return `${integer}${decimalSeparator}${fraction.padEnd(digitCount, '0')}`;
 }
 
-/** False for a value that reads "Below detection", which takes no unit. */
+/** False for a value that reads "Below detection" or `<LLOQ`, which takes no unit. */
 export function hasNumericText({ belowDetection, comparator, enteredText }: ValueFields): boolean {
-  return !belowDetection || (comparator !== null && enteredText !== null);
+  return !belowDetection || (comparator !== null && /\d/.test(enteredText ?? ''));
 }
 
 /** `2,400`, `3.0`, `<20`, `>1.7E8` or `Below detection`, without the unit or the arrow. */
 export function formatLabValue(labValue: ValueFields, formatter: Formatter): string {
   const { value, belowDetection, comparator, enteredText } = labValue;
-  if (!hasNumericText(labValue)) return BELOW_DETECTION_LABEL;
+  if (belowDetection) return (comparator && enteredText) ?? BELOW_DETECTION_LABEL;
   // Ambiguous text such as `2.500` is never printed: its reader cannot see which reading applies.
   const clearText = parseNumericInput(enteredText ?? '').kind === 'value' ? enteredText : null;
-  if (belowDetection) return enteredText ?? BELOW_DETECTION_LABEL;
   if (comparator !== null) return clearText ?? `${comparator}${formatter.formatNumber(value)}`;
   const digitCount = countTypedFractionDigits(clearText ?? '', value);
   return formatWithTrailingZeros(value, digitCount, formatter);

@@ -1,7 +1,8 @@
+import { collapseWhitespace } from './collapse-whitespace';
 import { resolveOptionalNumber } from './entry-fields';
 import type { Formatter } from './formatter';
 import type { LabValueInput, Marker } from './lab-result';
-import { formatLabValue, formatLabValueWithUnit, hasNumericText } from './lab-value-format';
+import { formatLabValue, formatLabValueWithUnit } from './lab-value-format';
 import type { MarkerDraft } from './marker-draft';
 import {
   findUnit,
@@ -11,7 +12,12 @@ import {
   isWithinLimit,
   MARKER_DEFINITIONS,
 } from './markers';
-import { AMBIGUOUS_NUMBER_MESSAGE, getDraftEcho, resolveDraft } from './numeric-draft';
+import {
+  AMBIGUOUS_NUMBER_MESSAGE,
+  getDraftEcho,
+  resolveDraft,
+  type NumericDraft,
+} from './numeric-draft';
 import { parseNumericInput } from './numeric-input';
 
 type Measurement = Omit<LabValueInput, 'refLow' | 'refHigh'>;
@@ -35,15 +41,24 @@ interface ResolvedRange {
 export type ResolvedMarkerDraft = ResolvedValue & ResolvedRange;
 
 const NOT_DETECTED_PATTERN =
-  /^((target )?not detect(ed|able)|undetect(ed|able)|below detection|t?nd|negative|未检出|未檢出|阴性|陰性)\.?$/i;
+  /^((target )?not detect(ed|able)|undetect(ed|able)|below detection|<l?lod|t?nd|neg(ative)?|未[检檢]出|[阴陰]性|低[于於][检檢][测測]下?限)\.?$/i;
+/** The virus may have been detected, so this text is listed as typed, like `<20`. */
+const BELOW_QUANTIFICATION_PATTERN = /^<l?loq$/i;
+const INCLUSIVE_COMPARATOR_PATTERN = /^([≤≥≦≧⩽⩾]|[<>] ?=)/;
+/** No marker's unit is H or L. A lower-case letter needs a space, since `3.1l` may mean 3.11. */
+const RANGE_FLAG_PATTERN = /([↑↓HLＨＬ]|\s[hl])\s*$/;
 
 /** Replaces full-width characters and extra spaces. NFKC is avoided: it would turn 10⁴ into 104. */
 function cleanEnteredText(text: string): string {
-  return text
-    .replace(/[！-～]/g, (character) => character.normalize('NFKC'))
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^([<>]) /, '$1');
+  const halfWidthText = text.replace(/[！-～]/g, (character) => character.normalize('NFKC'));
+  return collapseWhitespace(halfWidthText).replace(/^([<>]) /, '$1');
+}
+
+/** Removes the lab's high or low flag after a number, as in `44↑` or `3.1 L`. */
+export function removeRangeFlag(draft: NumericDraft): NumericDraft {
+  const text = draft.text.replace(RANGE_FLAG_PATTERN, '');
+  const { kind } = parseNumericInput(text);
+  return kind === 'value' || kind === 'ambiguous' ? { ...draft, text } : draft;
 }
 
 function getLimitError(
@@ -58,9 +73,8 @@ function getLimitError(
 }
 
 function createBelowDetectionValue(measurement: Measurement, formatter: Formatter): ResolvedValue {
-  const limit = hasNumericText(measurement)
-    ? ` (${formatLabValueWithUnit(measurement, formatter)})`
-    : '';
+  const limit =
+    measurement.comparator !== null ? ` (${formatLabValueWithUnit(measurement, formatter)})` : '';
   return { measurement, echo: `Saved as below detection${limit}` };
 }
 
@@ -70,6 +84,9 @@ function getValueEcho(
   measurement: Measurement,
   formatter: Formatter,
 ): string | undefined {
+  if (removeRangeFlag(draft.value).text !== draft.value.text) {
+    return `Saved as ${formatLabValueWithUnit(measurement, formatter)}. Arrows come from the range.`;
+  }
   const numberText = getDraftEcho(draft.value, formatter);
   if (numberText === null) return undefined;
   const isShownAsTyped =
@@ -82,14 +99,24 @@ function getValueEcho(
 function resolveValue(marker: Marker, draft: MarkerDraft, formatter: Formatter): ResolvedValue {
   const { unit } = draft;
   const { label, scale } = MARKER_DEFINITIONS[marker];
-  const text = cleanEnteredText(draft.value.text);
+  const valueDraft = removeRangeFlag(draft.value);
+  const text = cleanEnteredText(valueDraft.text);
   const undetected = { marker, unit, value: 0, belowDetection: true, comparator: null };
   if (draft.belowDetection) return { measurement: { ...undetected, enteredText: null } };
   if (scale === 'log' && NOT_DETECTED_PATTERN.test(text)) {
     return createBelowDetectionValue({ ...undetected, enteredText: text }, formatter);
   }
+  if (scale === 'log' && BELOW_QUANTIFICATION_PATTERN.test(text)) {
+    return createBelowDetectionValue(
+      { ...undetected, comparator: '<', enteredText: text },
+      formatter,
+    );
+  }
+  if (INCLUSIVE_COMPARATOR_PATTERN.test(text)) {
+    return { measurement: null, valueError: '≤ and ≥ cannot be saved. Use < or > instead.' };
+  }
 
-  const input = resolveDraft(draft.value);
+  const input = resolveDraft(valueDraft);
   if (input.kind === 'empty') return { measurement: null };
   if (input.kind === 'ambiguous') {
     return { measurement: null, valueError: AMBIGUOUS_NUMBER_MESSAGE };

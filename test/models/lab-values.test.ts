@@ -232,6 +232,15 @@ describe('typed text', () => {
     ['HBV_DNA', ' ＜ 20 ', '<20 IU/mL'],
     ['HBV_DNA', 'not detected', 'Below detection'],
     ['HBV_DNA', '0', 'Below detection'],
+    ['HBV_DNA', '低于检测下限', 'Below detection'],
+    ['HBV_DNA', '低于检测限', 'Below detection'],
+    ['HBV_DNA', 'Neg', 'Below detection'],
+    ['HBV_DNA', '<LOD', 'Below detection'],
+    ['HBV_DNA', '< LLOQ', '<LLOQ'],
+    ['ALT', '44↑', '44 U/L'],
+    ['ALT', '44 H', '44 U/L'],
+    ['AFP', '3.0 L', '3.0 ng/mL'],
+    ['AFP', '>1210 ↑', '>1210 ng/mL'],
   ])('%s typed as "%s" is listed as %s', (marker, text, expected) => {
     const { measurement } = resolveText(marker, text);
     expect(measurement && formatLabValueWithUnit(measurement, formatter)).toBe(expected);
@@ -247,6 +256,14 @@ describe('typed text', () => {
     expect(resolveText('HBV_DNA', '120,000').valueError).toBe('Choose which number you mean.');
   });
 
+  test.each(['44 U/L', '44 mL', '44 g/dL', '3.1l', 'H', '↑'])('"%s" is refused', (text) => {
+    expect(resolveText('ALT', text).valueError).toContain('without its unit');
+  });
+
+  test.each(['≤20', '≥ 1.7E8', '<=20', '＞＝5'])('"%s" is refused for its sign', (text) => {
+    expect(resolveText('HBV_DNA', text).valueError).toContain('≤ and ≥');
+  });
+
   test('the limit applies to the chosen reading', () => {
     const value = { text: '20,000', chosenValue: 20_000 };
     expect(resolveText('ALT', '', { value }).valueError).toContain('5,000 U/L');
@@ -256,6 +273,8 @@ describe('typed text', () => {
     ['HBV_DNA', '2.4E3', 'Saved as 2,400 IU/mL'],
     ['HBV_DNA', '<20', 'Saved as below detection (<20 IU/mL)'],
     ['TBIL', '14,2', 'Saved as 14.2 µmol/L'],
+    ['HBV_DNA', '<LLOQ', 'Saved as below detection (<LLOQ)'],
+    ['ALT', '44↑', 'Saved as 44 U/L. Arrows come from the range.'],
     ['AFP', '3.0', undefined],
     ['ALT', '44', undefined],
   ])('%s typed as "%s" echoes %s', (marker, text, expected) => {
@@ -267,6 +286,7 @@ describe('typed text', () => {
     { value: 1.7e8, comparator: '>', enteredText: '>1.7E8' },
     { value: 1.234, enteredText: '1.234', unit: 'log IU/mL', refHigh: 1.301 },
     { ...BELOW_DETECTION, comparator: '<', enteredText: '<20' },
+    { ...BELOW_DETECTION, comparator: '<', enteredText: '<LLOQ' },
     BELOW_DETECTION,
   ])('editing and saving %j changes nothing', (fields) => {
     const labValue = buildLabValue('HBV_DNA', 0, fields);

@@ -126,6 +126,15 @@ test('120,000 is saved only after its reading is chosen', async () => {
   expect(loadLabHistory(services)[0]?.values[0]?.value).toBe(120_000);
 });
 
+test('an ambiguous number with a flag offers its readings', async () => {
+  await renderApp(services, '/lab/new');
+  await typeText('ALT value', '1.250 H');
+  await pressControl('radio', '1250 U/L');
+  await pressButton('Save result');
+
+  expect(loadLabHistory(services)[0]?.values[0]?.value).toBe(1250);
+});
+
 test('an implausible value is saved after a confirmation', async () => {
   await renderApp(services, '/lab/new');
   await typeText('Albumin value', '4.2');

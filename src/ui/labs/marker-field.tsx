@@ -13,7 +13,11 @@ import {
 } from '@/models/marker-draft';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import { createTypedDraft } from '@/models/numeric-draft';
-import { resolveMarkerDraft, type ResolvedMarkerDraft } from '@/models/resolve-marker-draft';
+import {
+  removeRangeFlag,
+  resolveMarkerDraft,
+  type ResolvedMarkerDraft,
+} from '@/models/resolve-marker-draft';
 import { AmbiguityChoice } from '@/ui/components/ambiguity-choice';
 import { AppText } from '@/ui/components/app-text';
 import { Chip } from '@/ui/components/chip';
@@ -124,7 +128,7 @@ export function MarkerField(props: Props): ReactElement {
       </View>
       {!draft.belowDetection && (
         <AmbiguityChoice
-          draft={draft.value}
+          draft={removeRangeFlag(draft.value)}
           unit={unit}
           onChange={(value) => onChange(setDraftValue(draft, value))}
         />
