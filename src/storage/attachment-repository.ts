@@ -1,8 +1,8 @@
-import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Attachment, DatedAttachment, LinkedEntry } from '@/models/attachment';
 import { IMAGING_TYPE_LABELS } from '@/models/imaging-exam';
-import { toLocalDate, type DateRange, type LocalDate } from '@/models/local-date';
+import { compareNewestFirst, type DateRange, type LocalDate } from '@/models/local-date';
 
 import type { Database } from './database';
 import { createRangeFilter } from './date-range-filter';
@@ -12,10 +12,6 @@ import { attachments, imagingExams, labResults } from './schema/records';
 
 /** The row id breaks ties, so that pages picked together keep their order. */
 const ADDED_ORDER = [attachments.takenAt, sql`rowid`];
-
-function compareNewestFirst(first: { date: string }, second: { date: string }): number {
-  return Number(first.date < second.date) - Number(first.date > second.date);
-}
 
 /** Returns every lab result and imaging exam, or those with `ids`, newest first. */
 export function listLinkableEntries(database: Database, ids?: string[]): LinkedEntry[] {
@@ -41,19 +37,6 @@ export function listLinkableEntries(database: Database, ids?: string[]): LinkedE
   return [...labEntries, ...imagingEntries].sort(compareNewestFirst);
 }
 
-function selectAttachments(database: Database, filter?: SQL): Attachment[] {
-  const query = database
-    .select()
-    .from(attachments)
-    .where(filter)
-    .orderBy(...ADDED_ORDER);
-  return readRows(attachments, query);
-}
-
-function addEntry(attachment: Attachment, entry: LinkedEntry | null = null): DatedAttachment {
-  return { ...attachment, entry, date: entry?.date ?? toLocalDate(attachment.takenAt) };
-}
-
 /** The date of the linked entry, or else the local date on which the file was added. */
 const attachmentDate = sql<LocalDate>`coalesce(
   (select ${labResults.date} from ${labResults} where ${labResults.id} = ${attachments.ownerId}),
@@ -61,23 +44,31 @@ const attachmentDate = sql<LocalDate>`coalesce(
   date(${attachments.takenAt} / 1000, 'unixepoch', 'localtime')
 )`;
 
+function selectDatedAttachments(
+  database: Database,
+  filter: SQL | undefined,
+  limit: number,
+): DatedAttachment[] {
+  const rows = database
+    .select({ ...getTableColumns(attachments), date: attachmentDate })
+    .from(attachments)
+    .where(filter)
+    .orderBy(desc(attachmentDate), ...ADDED_ORDER)
+    .limit(limit)
+    .all();
+  const ownerIds = [...new Set(rows.flatMap(({ ownerId }) => ownerId ?? []))];
+  const entries = listLinkableEntries(database, ownerIds);
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  return rows.map((row) => ({ ...row, entry: entriesById.get(row.ownerId ?? '') ?? null }));
+}
+
 /** Returns the attachments whose `date` is in `range`: newest date first, then in the order added. */
 export function listAttachments(
   database: Database,
   range?: DateRange,
   limit = NO_LIMIT,
 ): DatedAttachment[] {
-  const query = database
-    .select()
-    .from(attachments)
-    .where(createRangeFilter(attachmentDate, range))
-    .orderBy(desc(attachmentDate), ...ADDED_ORDER)
-    .limit(limit);
-  const rows = readRows(attachments, query);
-  const ownerIds = [...new Set(rows.flatMap(({ ownerId }) => ownerId ?? []))];
-  const entries = listLinkableEntries(database, ownerIds);
-  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-  return rows.map((attachment) => addEntry(attachment, entriesById.get(attachment.ownerId ?? '')));
+  return selectDatedAttachments(database, createRangeFilter(attachmentDate, range), limit);
 }
 
 export function findFirstAttachmentDate(database: Database): LocalDate | null {
@@ -91,14 +82,17 @@ export function findFirstAttachmentDate(database: Database): LocalDate | null {
 }
 
 export function findAttachment(database: Database, id: string): DatedAttachment | undefined {
-  const [attachment] = selectAttachments(database, eq(attachments.id, id));
-  if (!attachment) return undefined;
-  return addEntry(attachment, listLinkableEntries(database, [attachment.ownerId ?? ''])[0]);
+  return selectDatedAttachments(database, eq(attachments.id, id), 1)[0];
 }
 
 /** Returns the attachments of the given entries in the order added. */
 export function listEntryAttachments(database: Database, ownerIds: string[]): Attachment[] {
-  return selectAttachments(database, inArray(attachments.ownerId, ownerIds));
+  const query = database
+    .select()
+    .from(attachments)
+    .where(inArray(attachments.ownerId, ownerIds))
+    .orderBy(...ADDED_ORDER);
+  return readRows(attachments, query);
 }
 
 export function insertAttachment(database: Database, attachment: Attachment): void {

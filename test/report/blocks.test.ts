@@ -9,5 +9,5 @@ test.each([
 ])('%i rows in blocks of 8 are split into %j', (rowCount, expectedRowCounts) => {
   const rows = Array.from({ length: rowCount }, () => ({ cells: ['cell'] }));
   const blocks = renderTableBlocks([{ heading: 'Heading' }], rows, 8);
-  expect(blocks.map(({ markup }) => markup.match(/<td/g)?.length)).toEqual(expectedRowCounts);
+  expect(blocks.map((block) => String(block).match(/<td/g)?.length)).toEqual(expectedRowCounts);
 });

@@ -141,7 +141,7 @@ describe('the events', () => {
       { type: 'resumed', date: '2026-11-10' },
       { type: 'doseChanged', date: '2026-11-10', previous: null },
     ]);
-    expect(block?.markup).toContain('Dose changed to 1');
+    expect(String(block)).toContain('Dose changed to 1');
   });
 
   test('hold one change for an edit whose day mixes old and new times', async () => {
