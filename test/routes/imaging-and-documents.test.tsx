@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { loadDocuments } from '@/services/attachments';
@@ -193,6 +193,13 @@ describe('the viewer', () => {
 
     expect(screen.getByLabelText('PDF viewer')).toHaveTextContent(/\.pdf$/);
     expect(screen.getByText('Page 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('it explains a PDF that has a password', async () => {
+    const { attachments } = await importFiles(services, [buildPdf()]);
+    await renderApp(services, `/document/${attachments[0]?.id}`);
+    fireEvent(screen.getByLabelText('PDF viewer'), 'error', 'password');
+    expect(screen.getByText('This PDF has a password')).toBeOnTheScreen();
   });
 
   test('it edits the caption', async () => {

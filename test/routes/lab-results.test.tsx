@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { Circle, Text as SvgText, TSpan } from 'react-native-svg';
 
 import type { LabValue } from '@/models/lab-result';
@@ -101,6 +102,20 @@ test('the period switch limits the chart and the list', async () => {
 
   expect(listChartPoints(/^ALT chart/)).toHaveLength(1);
   expect(screen.queryByText('96 U/L')).toBeNull();
+});
+
+describe('the keyboard of a value', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['ios', 'numbers-and-punctuation'],
+    ['android', 'visible-password'],
+  ] as const)('on %s is %s, which can type < and E', async (os, keyboardType) => {
+    await renderApp(services, '/lab/new');
+    jest.replaceProperty(Platform, 'OS', os);
+    await typeText('HBV DNA value', '<2E1');
+    expect(screen.getByLabelText('HBV DNA value')).toHaveProp('keyboardType', keyboardType);
+  });
 });
 
 test('a result without a value is refused, and saves once it has one', async () => {

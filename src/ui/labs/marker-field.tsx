@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  useWindowDimensions,
+  View,
+  type KeyboardTypeOptions,
+  type TextInput,
+} from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
 import type { Marker } from '@/models/lab-result';
@@ -31,10 +38,9 @@ import { createStylesHook } from '@/ui/theme';
 import { MIN_TARGET_SIZE, SPACING } from '@/ui/tokens/layout';
 
 /** The decimal pads have no `<` or `E`. These open with digits and reach every other character. */
-const KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  android: 'visible-password',
-} as const);
+function getKeyboardType(): KeyboardTypeOptions {
+  return Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
+}
 
 const NO_MESSAGES: Partial<ResolvedMarkerDraft> = {};
 
@@ -100,7 +106,7 @@ export function MarkerField(props: Props): ReactElement {
             readOnly={draft.belowDetection}
             placeholder={isWide ? 'As printed' : undefined}
             isInvalid={Boolean(valueError)}
-            keyboardType={KEYBOARD_TYPE}
+            keyboardType={getKeyboardType()}
             autoCorrect={false}
             autoCapitalize="none"
             enterKeyHint={onNext ? 'next' : 'done'}
