@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { createTextSchema } from './entry-fields';
 import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
@@ -12,7 +10,7 @@ export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number];
 
 const MAX_CAPTION_LENGTH = 200;
 
-export const captionFormSchema = z.object({ caption: createTextSchema(MAX_CAPTION_LENGTH) });
+export const captionSchema = createTextSchema(MAX_CAPTION_LENGTH);
 
 export interface Attachment {
   id: string;
@@ -50,6 +48,13 @@ export interface DatedAttachment extends Attachment {
   /** The date of the linked entry. Without one, the date on which the file was added. */
   date: LocalDate;
   entry: LinkedEntry | null;
+}
+
+export function listAttachmentFileNames({
+  fileUri,
+  thumbnailUri,
+}: Pick<Attachment, 'fileUri' | 'thumbnailUri'>): string[] {
+  return thumbnailUri === null ? [fileUri] : [fileUri, thumbnailUri];
 }
 
 /** `Lab result · City Hospital`, `Ultrasound` */

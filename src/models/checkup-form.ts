@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_LEAD_DAYS, MAX_REPEAT_MONTHS, type Checkup, type CheckupInput } from './checkup';
 import { collapseWhitespace } from './collapse-whitespace';
+import { createTextSchema } from './entry-fields';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_ITEM_LENGTH = 60;
@@ -40,12 +41,7 @@ export const checkupFormSchema = z
     title: z
       .string()
       .transform(collapseWhitespace)
-      .pipe(
-        z
-          .string()
-          .min(1, 'Enter a title.')
-          .max(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters.`),
-      ),
+      .pipe(createTextSchema(MAX_TITLE_LENGTH).min(1, 'Enter a title.')),
     dueDate: z
       .string()
       .nullable()

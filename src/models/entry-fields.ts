@@ -15,7 +15,7 @@ export function createEntryDateSchema(today: LocalDate): z.ZodType<LocalDate> {
 }
 
 /** Too long a text is refused, not truncated, so that a paste loses nothing. */
-export function createTextSchema(maxLength: number): z.ZodType<string> {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 }
 

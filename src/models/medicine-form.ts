@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createTextSchema } from './entry-fields';
 import type { Formatter } from './formatter';
 import type { LocalDate } from './local-date';
 import {
@@ -46,11 +47,7 @@ export function getDuplicateTimeError(times: string[]): string | undefined {
 
 export const medicineFormSchema = z
   .object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Enter the medicine’s name.')
-      .max(MAX_MEDICINE_NAME_LENGTH, `Use at most ${MAX_MEDICINE_NAME_LENGTH} characters.`),
+    name: createTextSchema(MAX_MEDICINE_NAME_LENGTH).min(1, 'Enter the medicine’s name.'),
     doseAmount: numericDraftSchema.transform(readDoseAmount),
     doseUnit: z.enum(DOSE_UNITS),
     times: z
@@ -64,7 +61,7 @@ export const medicineFormSchema = z
     endDate: z.string().nullable(),
     remindersOn: z.boolean(),
     followUpMinutes: z.number(),
-    notes: z.string().trim().max(MAX_NOTES_LENGTH, `Use at most ${MAX_NOTES_LENGTH} characters.`),
+    notes: createTextSchema(MAX_NOTES_LENGTH),
   })
   .refine(({ isEveryDay, weekdays }) => isEveryDay || weekdays.length > 0, {
     path: ['weekdays'],

@@ -13,7 +13,7 @@ import {
 import type { Database } from '@/storage/database';
 
 import { commitWrite } from './changes';
-import { getAttachmentUri, removeIfExists } from './file-paths';
+import { discardAttachmentFiles } from './file-cleanup';
 import type { Services } from './services';
 
 export function createOwnerFields(
@@ -60,26 +60,6 @@ export function setAttachmentCaption(services: Services, id: string, caption: st
   commitWrite(services, 'records', (database) =>
     updateAttachmentRow(database, id, { caption: trimToNull(caption) }),
   );
-}
-
-/** Never throws: a file that stays has no row, so the next launch removes it. */
-export function discardFiles({ files, logger }: Services, uris: readonly string[]): void {
-  for (const uri of uris) {
-    try {
-      removeIfExists(files, uri);
-    } catch (error) {
-      logger.logError('discardFiles', error);
-    }
-  }
-}
-
-export function discardAttachmentFiles(
-  services: Services,
-  { fileUri, thumbnailUri }: Pick<Attachment, 'fileUri' | 'thumbnailUri'>,
-): void {
-  const fileNames = thumbnailUri === null ? [fileUri] : [fileUri, thumbnailUri];
-  const uris = fileNames.map((fileName) => getAttachmentUri(services.files, fileName));
-  discardFiles(services, uris);
 }
 
 /** Deletes the row first, so that no failure leaves a row without its file. */

@@ -1,8 +1,8 @@
+import { listAttachmentFileNames, type Attachment } from '@/models/attachment';
 import type { FileStore } from '@/platform/file-store';
 import { listReferencedFileNames } from '@/storage/backup-repository';
 
-import { discardFiles } from './attachments';
-import { getExportDirectory } from './file-paths';
+import { getAttachmentUri, getExportDirectory, removeIfExists } from './file-paths';
 import type { Services } from './services';
 
 // No function in this file throws: a failure is logged, and the file stays for a later clean-up.
@@ -12,6 +12,26 @@ const cleanedServices = new WeakSet<Services>();
 /** Holds one directory for each import in progress. */
 export function getStagingDirectory(files: FileStore): string {
   return `${files.cacheDirectory}/imports`;
+}
+
+export function discardFiles({ files, logger }: Services, uris: readonly string[]): void {
+  for (const uri of uris) {
+    try {
+      removeIfExists(files, uri);
+    } catch (error) {
+      logger.logError('discardFiles', error);
+    }
+  }
+}
+
+export function discardAttachmentFiles(
+  services: Services,
+  attachment: Pick<Attachment, 'fileUri' | 'thumbnailUri'>,
+): void {
+  const uris = listAttachmentFileNames(attachment).map((fileName) =>
+    getAttachmentUri(services.files, fileName),
+  );
+  discardFiles(services, uris);
 }
 
 function discardListedFiles(services: Services, listUris: () => string[]): void {

@@ -4,8 +4,9 @@ import { getUserMessage } from '@/models/user-error';
 import type { PickedFile } from '@/platform/media-picker';
 import { insertAttachment } from '@/storage/attachment-repository';
 
-import { createOwnerFields, discardAttachmentFiles, discardFiles } from './attachments';
+import { createOwnerFields } from './attachments';
 import { commitWrite } from './changes';
+import { discardAttachmentFiles, discardFiles } from './file-cleanup';
 import { reportProgress, type JobControl } from './job';
 import type { Services } from './services';
 import { storePickedFile } from './store-picked-file';

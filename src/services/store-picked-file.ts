@@ -10,7 +10,7 @@ import { UserError } from '@/models/user-error';
 import type { FileStore } from '@/platform/file-store';
 import type { EncodedImage, JpegOptions } from '@/platform/image-processor';
 
-import { discardAttachmentFiles, discardFiles } from './attachments';
+import { discardAttachmentFiles, discardFiles } from './file-cleanup';
 import { getAttachmentUri } from './file-paths';
 import type { Services } from './services';
 

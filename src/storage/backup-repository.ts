@@ -1,7 +1,7 @@
 import { count, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Attachment } from '@/models/attachment';
+import { listAttachmentFileNames, type Attachment } from '@/models/attachment';
 import type { RecordCounts } from '@/models/record-counts';
 import type { SqlConnection } from '@/platform/sqlite';
 
@@ -34,11 +34,7 @@ export function listAttachmentFiles(
 
 /** Returns the name of every file in the attachment directory that a row references. */
 export function listReferencedFileNames(database: Database): Set<string> {
-  return new Set(
-    listAttachmentFiles(database).flatMap(({ fileUri, thumbnailUri }) =>
-      thumbnailUri === null ? [fileUri] : [fileUri, thumbnailUri],
-    ),
-  );
+  return new Set(listAttachmentFiles(database).flatMap(listAttachmentFileNames));
 }
 
 export function renameAttachmentFiles(

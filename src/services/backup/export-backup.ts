@@ -17,7 +17,7 @@ import {
 import { UserError } from '@/models/user-error';
 import { listReferencedFileNames } from '@/storage/backup-repository';
 
-import { discardFiles } from '../attachments';
+import { discardFiles } from '../file-cleanup';
 import { getAttachmentUri, getExportDirectory } from '../file-paths';
 import { reportProgress, type JobControl } from '../job';
 import type { Services } from '../services';

@@ -10,8 +10,7 @@ import { UserError } from '@/models/user-error';
 import { listReferencedFileNames, renameAttachmentFiles } from '@/storage/backup-repository';
 import type { Database } from '@/storage/database';
 
-import { discardFiles } from '../attachments';
-import { getStagingDirectory } from '../file-cleanup';
+import { discardFiles, getStagingDirectory } from '../file-cleanup';
 import { reportProgress, type JobControl } from '../job';
 import type { Services } from '../services';
 import { openBackupArchive, parseJsonEntry, type BackupArchive } from './backup-archive';

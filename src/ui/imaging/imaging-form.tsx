@@ -1,8 +1,9 @@
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { useStore } from '@tanstack/react-form';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Editor } from '@/hooks/use-editor';
+import { useEntryForm, type EntryFormMode } from '@/hooks/use-entry-form';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import {
   IMAGING_TYPE_LABELS,
@@ -33,8 +34,7 @@ import { PlausibilitySheet } from '@/ui/records/plausibility-sheet';
 import { ImagingTypeField } from './imaging-type-field';
 
 interface Props {
-  /** `restored` is a new exam whose unsaved form outlived the app. */
-  mode: 'new' | 'restored' | 'edit';
+  mode: EntryFormMode;
   /** Called once. */
   getInitialValues: () => ImagingFormValues;
   editor: Editor;
@@ -44,30 +44,17 @@ interface Props {
 export function ImagingForm({ mode, getInitialValues, editor, onSave }: Props): ReactElement {
   const formatter = useFormatter();
   const today = useCalendarDate();
-  const [defaultValues] = useState(getInitialValues);
-  const [warnings, setWarnings] = useState<string[]>([]);
   const [unconfirmedType, setUnconfirmedType] = useState<ImagingType | null>(null);
   const schema = useMemo(() => createImagingFormSchema(today), [today]);
 
-  const form = useForm({
-    defaultValues,
-    canSubmitWhenInvalid: true,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value }) => {
-      Keyboard.dismiss();
-      const currentWarnings = listImagingWarnings(value, formatter);
-      if (currentWarnings.length > 0) setWarnings(currentWarnings);
-      else saveValues(value);
-    },
+  const { form, screenProps, plausibilityProps } = useEntryForm({
+    mode,
+    getInitialValues,
+    schema,
+    listWarnings: (values) => listImagingWarnings(values, formatter),
+    onSave: (values) => onSave(toImagingExamInput(values), values.attachmentIds),
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-  const hasFieldErrors = useStore(form.store, (state) => !state.isFieldsValid);
   const type = useStore(form.store, (state) => state.values.type);
-
-  function saveValues(values: ImagingFormValues): void {
-    onSave(toImagingExamInput(values), values.attachmentIds);
-  }
 
   function requestType(nextType: ImagingType): void {
     const discardsText = nextType !== 'elastography' && hasMeasurementText(form.state.values);
@@ -86,9 +73,7 @@ export function ImagingForm({ mode, getInitialValues, editor, onSave }: Props): 
       title={mode === 'edit' ? 'Edit examination' : 'Add examination'}
       saveLabel="Save examination"
       editor={editor}
-      isDirty={isDirty || mode === 'restored'}
-      hasFieldErrors={hasFieldErrors}
-      onSave={() => void form.handleSubmit()}
+      {...screenProps}
     >
       <ListGroup>
         <form.Field name="date">
@@ -156,13 +141,7 @@ export function ImagingForm({ mode, getInitialValues, editor, onSave }: Props): 
           onCancel={() => setUnconfirmedType(null)}
         />
       )}
-      {warnings.length > 0 && (
-        <PlausibilitySheet
-          warnings={warnings}
-          onSave={() => saveValues(form.state.values)}
-          onClose={() => setWarnings([])}
-        />
-      )}
+      {plausibilityProps && <PlausibilitySheet {...plausibilityProps} />}
     </FormScreen>
   );
 }

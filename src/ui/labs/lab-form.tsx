@@ -1,8 +1,8 @@
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useStore } from '@tanstack/react-form';
+import { useMemo, type ReactElement } from 'react';
 
 import type { Editor } from '@/hooks/use-editor';
+import { useEntryForm, type EntryFormMode } from '@/hooks/use-entry-form';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import {
   createLabFormSchema,
@@ -26,8 +26,7 @@ import { LabNameField } from './lab-name-field';
 import { MarkerFields } from './marker-fields';
 
 interface Props {
-  /** `restored` is a new result whose unsaved form outlived the app. */
-  mode: 'new' | 'restored' | 'edit';
+  mode: EntryFormMode;
   /** Called once. */
   getInitialValues: () => LabFormValues;
   /** Every saved result, newest first, for suggestions and prefill. */
@@ -39,30 +38,17 @@ interface Props {
 export function LabForm({ mode, getInitialValues, history, editor, onSave }: Props): ReactElement {
   const formatter = useFormatter();
   const today = useCalendarDate();
-  const [defaultValues] = useState(getInitialValues);
-  const [warnings, setWarnings] = useState<string[]>([]);
   const schema = useMemo(() => createLabFormSchema(today, formatter), [today, formatter]);
 
-  const form = useForm({
-    defaultValues,
-    canSubmitWhenInvalid: true,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value }) => {
-      Keyboard.dismiss();
-      const currentWarnings = listLabWarnings(value, formatter);
-      if (currentWarnings.length > 0) setWarnings(currentWarnings);
-      else saveValues(value);
-    },
+  const { form, screenProps, plausibilityProps } = useEntryForm({
+    mode,
+    getInitialValues,
+    schema,
+    listWarnings: (values) => listLabWarnings(values, formatter),
+    onSave: (values) => onSave(toLabResultInput(values, formatter), values.attachmentIds),
   });
-  const isDirty = useStore(form.store, (state) => !state.isDefaultValue);
-  const hasFieldErrors = useStore(form.store, (state) => !state.isFieldsValid);
   const hasSaveAttempt = useStore(form.store, (state) => state.submissionAttempts > 0);
   const date = useStore(form.store, (state) => state.values.date);
-
-  function saveValues(values: LabFormValues): void {
-    onSave(toLabResultInput(values, formatter), values.attachmentIds);
-  }
 
   function updateMarkers(markers = form.state.values.markers): void {
     const values = { ...form.state.values, markers };
@@ -74,10 +60,8 @@ export function LabForm({ mode, getInitialValues, history, editor, onSave }: Pro
       title={mode === 'edit' ? 'Edit lab result' : 'Add lab result'}
       saveLabel="Save result"
       editor={editor}
-      isDirty={isDirty || mode === 'restored'}
-      hasFieldErrors={hasFieldErrors}
-      footerNote={isDirty ? `Dated ${formatter.formatDate(date)}` : null}
-      onSave={() => void form.handleSubmit()}
+      footerNote={screenProps.isDirty ? `Dated ${formatter.formatDate(date)}` : null}
+      {...screenProps}
     >
       <ListGroup>
         <form.Field name="date" listeners={{ onChange: () => updateMarkers() }}>
@@ -137,13 +121,7 @@ export function LabForm({ mode, getInitialValues, history, editor, onSave }: Pro
           )}
         </form.Field>
       )}
-      {warnings.length > 0 && (
-        <PlausibilitySheet
-          warnings={warnings}
-          onSave={() => saveValues(form.state.values)}
-          onClose={() => setWarnings([])}
-        />
-      )}
+      {plausibilityProps && <PlausibilitySheet {...plausibilityProps} />}
     </FormScreen>
   );
 }
