@@ -1,3 +1,4 @@
+import { collapseWhitespace } from './collapse-whitespace';
 import { groupBy } from './group-by';
 import type { LabResult, LabValue, Marker } from './lab-result';
 import { countDaysBetween, type LocalDate } from './local-date';
@@ -8,7 +9,7 @@ const MAX_SUGGESTION_COUNT = 4;
 
 /** Lab names that differ only in case, spacing or character width name the same lab. */
 function normalizeLabName(labName: string | null): string {
-  return (labName ?? '').normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
+  return collapseWhitespace((labName ?? '').normalize('NFKC')).toLowerCase();
 }
 
 function findFirstValue(results: readonly LabResult[], marker: Marker): LabValue | undefined {

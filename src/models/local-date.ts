@@ -130,6 +130,11 @@ export function getYearRange(date: LocalDate): DateRange {
   return { from: createLocalDate(year, 1, 1), to: createLocalDate(year, 12, 31) };
 }
 
+/** Returns the `monthCount` months that end with `today`: 22 July to 21 January for 6. */
+export function getRecentRange(today: LocalDate, monthCount: number): DateRange {
+  return { from: addDaysToDate(addMonthsToDate(today, -monthCount), 1), to: today };
+}
+
 export function isLocalDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && fromDayNumber(toDayNumber(text)) === text;
 }

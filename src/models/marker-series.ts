@@ -1,6 +1,6 @@
 import { groupBy } from './group-by';
 import type { LabResult, LabValue, Marker } from './lab-result';
-import type { LocalDate } from './local-date';
+import { compareNewestFirst, type LocalDate } from './local-date';
 import { convertValue, getBaseUnit, isUnitConvertible, MARKER_DEFINITIONS } from './markers';
 
 /** A stored value with the date and lab of its result. */
@@ -28,15 +28,14 @@ export interface MarkerSeries {
 
 /** Returns the values of `marker`, newest first. `results` may be in any order. */
 export function listMarkerReadings(results: readonly LabResult[], marker: Marker): MarkerReading[] {
-  return [...results].sort(compareNewestFirst).flatMap(({ date, labName, values }) => {
+  return [...results].sort(compareResults).flatMap(({ date, labName, values }) => {
     const labValue = values.find((value) => value.marker === marker);
     return labValue ? [{ date, labName, labValue }] : [];
   });
 }
 
-function compareNewestFirst(first: LabResult, second: LabResult): number {
-  if (first.date === second.date) return second.createdAt - first.createdAt;
-  return first.date < second.date ? 1 : -1;
+function compareResults(first: LabResult, second: LabResult): number {
+  return compareNewestFirst(first, second) || second.createdAt - first.createdAt;
 }
 
 function createPoint(reading: MarkerReading, unit: string): SeriesPoint {

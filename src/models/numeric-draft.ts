@@ -18,9 +18,13 @@ export function createTypedDraft(text: string): NumericDraft {
   return { text, chosenValue: null };
 }
 
+export function formatUngroupedNumber(value: number, { locale }: Formatter): string {
+  return String(value).replace('.', locale.decimalSeparator);
+}
+
 /** Returns the draft that shows a stored number and resolves to it again. */
 export function createStoredDraft(value: number | null, formatter: Formatter): NumericDraft {
-  const text = value === null ? '' : String(value).replace('.', formatter.locale.decimalSeparator);
+  const text = value === null ? '' : formatUngroupedNumber(value, formatter);
   return { text, chosenValue: value };
 }
 

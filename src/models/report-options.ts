@@ -1,4 +1,4 @@
-import { addDaysToDate, addMonthsToDate, type DateRange, type LocalDate } from './local-date';
+import type { DateRange } from './local-date';
 
 export const REPORT_SECTIONS = [
   'medicines',
@@ -25,11 +25,6 @@ export interface AttachmentTotals {
   imageCount: number;
   pdfCount: number;
   pdfSizeBytes: number;
-}
-
-/** Returns the `monthCount` months that end with `today`: 22 July to 21 January for 6. */
-export function getRecentRange(today: LocalDate, monthCount: number): DateRange {
-  return { from: addDaysToDate(addMonthsToDate(today, -monthCount), 1), to: today };
 }
 
 function getRangeError({ from, to }: DateRange): string | null {

@@ -2,7 +2,12 @@ import { and, between, desc, eq, inArray, lte, ne, or, sql, type SQL } from 'dri
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Dose } from '@/models/dose';
-import { addDaysToDate, type DateRange, type LocalDate } from '@/models/local-date';
+import {
+  addDaysToDate,
+  compareOldestFirst,
+  type DateRange,
+  type LocalDate,
+} from '@/models/local-date';
 import type { MedicinePause } from '@/models/medicine';
 import type { PlannedDay } from '@/models/schedule-history';
 import type { UntakenDose } from '@/models/untaken-run';
@@ -110,7 +115,7 @@ export function listPlannedDays(
       const times = group.times.split(',').sort();
       return group.dates.split(',').map((date) => ({ date, times }));
     })
-    .sort((first, second) => (first.date < second.date ? -1 : 1));
+    .sort(compareOldestFirst);
 }
 
 /** Returns the medicine's missed and skipped doses in the range, in chronological order. */

@@ -1,6 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { splitIntoChunks } from '@/models/split-into-chunks';
 import type { SqlValue } from '@/platform/sqlite';
 
 import type { Database } from './database';
@@ -26,8 +27,7 @@ export function insertRows<Table extends SQLiteTable>(
       return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
     });
 
-  for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
-    const batch = rows.slice(start, start + BATCH_ROW_COUNT);
+  for (const batch of splitIntoChunks(rows, BATCH_ROW_COUNT)) {
     const placeholders = batch.map(() => rowPlaceholder).join(', ');
     database.connection.executeQuery(
       `insert into "${getTableName(table)}" (${columnList}) values ${placeholders}`,

@@ -1,3 +1,5 @@
+import './support/mock-notification-modules';
+
 import { reloadAppAsync } from 'expo';
 import { defineTask } from 'expo-task-manager';
 
@@ -12,28 +14,6 @@ import { setClock } from '../support/test-services';
 import { setPhoneSettings } from './support/localization-mock';
 import { notificationsMock as expo } from './support/notifications-mock';
 import { flushPromises, setPlatform } from './support/phone-state';
-
-jest.mock(
-  'expo-localization',
-  () => jest.requireActual('./support/localization-mock').localizationMock,
-);
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  reloadAppAsync: jest.fn(),
-}));
-jest.mock(
-  'expo-notifications',
-  () => jest.requireActual('./support/notifications-mock').notificationsMock,
-);
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('react-native-permissions', () => ({
-  canScheduleExactAlarms: jest.fn(),
-  openSettings: jest.fn(),
-}));
 
 const NOTIFICATION_ID = 'dose:1:due';
 const TAP_ACTION = 'expo.modules.notifications.actions.DEFAULT';

@@ -1,3 +1,5 @@
+import './support/mock-notification-modules';
+
 import { AndroidImportance } from 'expo-notifications';
 import { canScheduleExactAlarms } from 'react-native-permissions';
 
@@ -6,28 +8,6 @@ import type { NotificationPayload } from '@/platform/notifier';
 
 import { notificationsMock as expo } from './support/notifications-mock';
 import { setPlatform } from './support/phone-state';
-
-jest.mock(
-  'expo-localization',
-  () => jest.requireActual('./support/localization-mock').localizationMock,
-);
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  reloadAppAsync: jest.fn(),
-}));
-jest.mock(
-  'expo-notifications',
-  () => jest.requireActual('./support/notifications-mock').notificationsMock,
-);
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('react-native-permissions', () => ({
-  canScheduleExactAlarms: jest.fn(),
-  openSettings: jest.fn(),
-}));
 
 const FIRE_AT = new Date(2027, 0, 21, 8, 30, 5).getTime();
 

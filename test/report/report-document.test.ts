@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { createFormatter } from '@/models/formatter';
-import { getRecentRange, type ReportOptions, type ReportSection } from '@/models/report-options';
+import { getRecentRange } from '@/models/local-date';
+import type { ReportOptions, ReportSection } from '@/models/report-options';
 import { html } from '@/report/html';
 import { renderReportDocument } from '@/report/report-document';
 import { addMedicine, deleteMedicine } from '@/services/medicines';

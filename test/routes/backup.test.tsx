@@ -2,21 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { exportArchive } from '../support/backup-archives';
 import { createSourcePhone, createTargetPhone, SAMPLE_NOW } from '../support/backup-data';
-import { createOnboardedServices, pressButton, renderApp, settleApp } from '../support/render-app';
+import { createOnboardedServices, pressButton, renderApp } from '../support/render-app';
+import { runJob } from '../support/run-job';
 import { readStoredData } from '../support/stored-data';
 import type { TestServices } from '../support/test-services';
-
-async function waitUntilJobEnds(): Promise<void> {
-  while (screen.queryByRole('progressbar')) {
-    await settleApp();
-  }
-  await settleApp();
-}
-
-async function runJob(buttonName: string): Promise<void> {
-  await pressButton(buttonName);
-  await waitUntilJobEnds();
-}
 
 describe('export', () => {
   let services: TestServices;

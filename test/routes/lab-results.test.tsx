@@ -94,8 +94,8 @@ test('touching the chart shows the nearest value', async () => {
 });
 
 test('the period switch limits the chart and the list', async () => {
-  addResult('2026-01-20', buildLabValue('ALT', 96));
-  addResult('2026-01-21', buildLabValue('ALT', 30));
+  addResult('2026-01-21', buildLabValue('ALT', 96));
+  addResult('2026-01-22', buildLabValue('ALT', 30));
   await renderApp(services, '/marker/ALT');
 
   await pressControl('radio', '1 year');

@@ -10,6 +10,7 @@ import type { Formatter } from '@/models/formatter';
 import { groupBy } from '@/models/group-by';
 import {
   getMonthRange,
+  isDateInRange,
   listDates,
   splitDate,
   type DateRange,
@@ -97,7 +98,7 @@ function renderMonthRow(
 ): Html {
   const countsByDate = new Map(days.map((counts) => [counts.date, counts]));
   const cells = listDates(getMonthRange(month))
-    .filter((date) => date >= range.from && date <= range.to)
+    .filter((date) => isDateInRange(date, range))
     .map((date) =>
       renderCell(getDayStatus(countsByDate.get(date), today), getCellX(splitDate(date).day)),
     );

@@ -3,36 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/ui/tokens/layout';
 
-import { AppText } from './app-text';
 import { Button } from './button';
 import type { IconName } from './icon';
+import { IllustratedMessage, type IllustratedMessageProps } from './illustrated-message';
 
-interface Props {
-  illustration: ReactNode;
-  title: string;
-  message: string;
+interface Props extends IllustratedMessageProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
   /** Shown below the action. */
   children?: ReactNode;
 }
 
 /** Fills the free space of a screen and centres its content in it. */
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  action,
-  children,
-}: Props): ReactElement {
+export function EmptyState({ action, children, ...messageProps }: Props): ReactElement {
   return (
     <View style={styles.container}>
-      {illustration}
-      <AppText role="heading" variant="title" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText color="textMuted" align="center" style={styles.message}>
-        {message}
-      </AppText>
+      <IllustratedMessage {...messageProps} />
       {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
@@ -47,7 +32,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xl,
   },
-  title: { marginTop: SPACING.sm },
-  message: { maxWidth: 290 },
   action: { marginTop: SPACING.md },
 });

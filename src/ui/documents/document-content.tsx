@@ -1,9 +1,10 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Image, useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { useAttachmentImageUri, useAttachmentUri } from '@/hooks/use-attachment-files';
 import { useLayoutSize } from '@/hooks/use-layout-size';
+import { usePageLabel } from '@/hooks/use-page-label';
 import { getAttachmentTitle, type Attachment } from '@/models/attachment';
 import { useNativeComponents } from '@/providers/services-context';
 import { Badge } from '@/ui/components/badge';
@@ -58,11 +59,7 @@ function PdfContent({ attachment, onError }: ContentProps): ReactElement {
   const styles = useStyles();
   const { PdfViewer } = useNativeComponents();
   const uri = useAttachmentUri(attachment.fileUri);
-  const [pageLabel, setPageLabel] = useState<string | null>(null);
-  const showPage = useCallback(
-    (pageNumber: number, pageCount: number) => setPageLabel(`Page ${pageNumber} of ${pageCount}`),
-    [],
-  );
+  const [pageLabel, showPage] = usePageLabel();
   return (
     <View style={styles.frame}>
       <PdfViewer uri={uri} onPageChange={showPage} onError={onError} />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useCalendarDate } from '@/hooks/use-session';
-import type { DateRange, LocalDate } from '@/models/local-date';
-import { getRecentRange } from '@/models/report-options';
+import { getRecentRange, type DateRange, type LocalDate } from '@/models/local-date';
 import { ChipChoice } from '@/ui/components/chip';
 import { DateRow } from '@/ui/components/date-row';
 import { ListGroup } from '@/ui/components/list-group';

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePageLabel } from '@/hooks/use-page-label';
 import { useFormatter } from '@/hooks/use-session';
 import { useNativeComponents } from '@/providers/services-context';
 import { AppText } from '@/ui/components/app-text';
@@ -33,12 +34,8 @@ export function ReportPreviewScreen({
   const styles = useStyles();
   const { formatCount } = useFormatter();
   const { PdfViewer } = useNativeComponents();
-  const [pageLabel, setPageLabel] = useState<string | null>(null);
+  const [pageLabel, showPage] = usePageLabel();
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
-  const showPage = useCallback(
-    (pageNumber: number, pageCount: number) => setPageLabel(`Page ${pageNumber} of ${pageCount}`),
-    [],
-  );
   const showViewerError = useCallback(() => setHasViewerFailed(true), []);
 
   return (

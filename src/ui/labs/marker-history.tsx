@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useCalendarDate, useFormatter } from '@/hooks/use-session';
 import type { Marker } from '@/models/lab-result';
 import { formatFlaggedValue, formatValueNote } from '@/models/lab-value-format';
-import { addMonthsToDate } from '@/models/local-date';
+import { getRecentRange } from '@/models/local-date';
 import { buildReadingSeries, type MarkerReading } from '@/models/marker-series';
 import { MARKER_DEFINITIONS } from '@/models/markers';
 import { AppText } from '@/ui/components/app-text';
@@ -36,7 +36,7 @@ export function MarkerHistory({ marker, readings, onAdd, onOpenResult }: Props):
   const today = useCalendarDate();
   const [monthCount, setMonthCount] = useState<number | null>(null);
   const periodReadings = useMemo(() => {
-    const firstDate = monthCount === null ? '' : addMonthsToDate(today, -monthCount);
+    const firstDate = monthCount === null ? '' : getRecentRange(today, monthCount).from;
     return readings.filter(({ date }) => date >= firstDate);
   }, [readings, monthCount, today]);
   const seriesList = useMemo(

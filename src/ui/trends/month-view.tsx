@@ -9,7 +9,7 @@ import {
   formatPercent,
   sumDoseCounts,
 } from '@/models/adherence';
-import type { LocalDate } from '@/models/local-date';
+import { isDateInRange, type LocalDate } from '@/models/local-date';
 import { getPeriodRange, type Trends } from '@/models/trends';
 import { AppText } from '@/ui/components/app-text';
 import { Card } from '@/ui/components/card';
@@ -32,7 +32,7 @@ export function MonthView({ trends, today, pager, onDayListShown }: Props): Reac
   const formatter = useFormatter();
   const [tappedDate, setTappedDate] = useState<LocalDate | null>(null);
   const range = getPeriodRange(trends.period);
-  const isInMonth = tappedDate !== null && tappedDate >= range.from && tappedDate <= range.to;
+  const isInMonth = tappedDate !== null && isDateInRange(tappedDate, range);
   const selectedDate = isInMonth ? tappedDate : null;
   const counts = sumDoseCounts(trends.days);
   const adherence = calculateAdherence(counts);

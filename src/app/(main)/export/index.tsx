@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useJob } from '@/hooks/use-job';
 import { useReportCounts } from '@/hooks/use-report-counts';
 import { useCalendarDate } from '@/hooks/use-session';
+import { getRecentRange } from '@/models/local-date';
 import {
   DEFAULT_REPORT_MONTH_COUNT,
   getOptionsError,
-  getRecentRange,
   REPORT_SECTIONS,
   type ReportOptions,
 } from '@/models/report-options';
