@@ -23,6 +23,15 @@
       * {
         scrollbar-width: none;
       }
+      /* A text box shows focus with its own border. */
+      input,
+      textarea {
+        outline: none;
+      }
+      /* Dragging across a chart selects a point, not its labels. */
+      [role='img'] {
+        user-select: none;
+      }
     </style>
   </head>
   <body>

@@ -28,7 +28,7 @@ export interface AttachmentImport {
 
 export function useAttachmentImport({ getTarget, onImported }: Options): AttachmentImport {
   const job = useJob(FAILURE_MESSAGE);
-  const write = useWrite();
+  const runWrite = useWrite();
   const [deniedSource, setDeniedSource] = useState<AttachmentSource | null>(null);
   const [report, setReport] = useState<ImportReport | null>(null);
 
@@ -39,7 +39,7 @@ export function useAttachmentImport({ getTarget, onImported }: Options): Attachm
     report,
     cancelImport: job.cancel,
     openSettings: () =>
-      void write(({ device }) => device.openSettings('application'), 'Settings did not open.'),
+      void runWrite(({ device }) => device.openSettings('application'), 'Settings did not open.'),
     async startImport(source) {
       setDeniedSource(null);
       setReport(null);

@@ -15,7 +15,7 @@ export interface BackupExport extends Omit<Job, 'start'> {
   backup: ExportedBackup | null;
   /** Writes the archive, then opens the share sheet. */
   start(): Promise<void>;
-  share(backup: ExportedBackup): Promise<void>;
+  shareArchive(backup: ExportedBackup): Promise<void>;
 }
 
 export function useBackupExport(): BackupExport {
@@ -24,7 +24,7 @@ export function useBackupExport(): BackupExport {
   const [backup, setBackup] = useState<ExportedBackup | null>(null);
   const isSharing = useRef(false);
 
-  async function share(exportedBackup: ExportedBackup): Promise<void> {
+  async function shareArchive(exportedBackup: ExportedBackup): Promise<void> {
     if (isSharing.current) return;
     isSharing.current = true;
     await runWrite((services) => shareBackup(services, exportedBackup), SHARE_FAILURE_MESSAGE);
@@ -34,12 +34,12 @@ export function useBackupExport(): BackupExport {
   return {
     ...job,
     backup,
-    share,
+    shareArchive,
     async start() {
       const exportedBackup = await job.start(exportBackup);
       if (exportedBackup === null) return;
       setBackup(exportedBackup);
-      await share(exportedBackup);
+      await shareArchive(exportedBackup);
     },
   };
 }

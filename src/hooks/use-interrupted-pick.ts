@@ -28,17 +28,17 @@ function openTarget(target: ImportTarget, { attachments }: ImportReport): void {
 
 /** If Android ended the app behind a picker, imports the photos and returns to where it was. */
 export function useInterruptedPick(): void {
-  const write = useWrite();
+  const runWrite = useWrite();
   const showToast = useShowToast();
   useEffect(() => {
-    void write(async (services) => {
+    void runWrite(async (services) => {
       const recovered = await recoverInterruptedPick(services);
       if (recovered === null) return;
       openTarget(recovered.target, recovered.report);
       const [failure] = recovered.report.failures;
       if (failure) showToast({ message: failure.message, isError: true });
     }, 'The last photo could not be added. Take it again.');
-  }, [write, showToast]);
+  }, [runWrite, showToast]);
 }
 
 /** Returns the form that `useInterruptedPick` restored for this screen, or null. */

@@ -9,14 +9,14 @@ import { useWrite } from './use-write';
 
 /** Returns the documents added in a form, and deletes them if the form closes without saving. */
 export function useStagedAttachments(ids: readonly string[]): Attachment[] {
-  const write = useWrite();
+  const runWrite = useWrite();
   const latestIds = useRef(ids);
   useEffect(() => {
     latestIds.current = ids;
   }, [ids]);
   useEffect(
-    () => () => void write((services) => discardStagedAttachments(services, latestIds.current)),
-    [write],
+    () => () => void runWrite((services) => discardStagedAttachments(services, latestIds.current)),
+    [runWrite],
   );
   const query = useDataQuery(['records', 'stagedAttachments', ids], (services) =>
     loadStagedAttachments(services, ids),

@@ -1,7 +1,6 @@
 export interface DirectoryEntry {
   name: string;
   uri: string;
-  isDirectory: boolean;
 }
 
 export interface FileReader {

@@ -4,7 +4,7 @@ import { strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { UserError } from '@/models/user-error';
 
 import { exportArchive, importArchive } from '../support/backup-archives';
-import { createSourcePhone, createTargetPhone } from '../support/backup-data';
+import { createSourceServices, createTargetServices } from '../support/backup-data';
 import { readStoredData, type StoredData } from '../support/stored-data';
 
 let archive: Uint8Array;
@@ -12,7 +12,7 @@ let entries: Unzipped;
 let sourceData: StoredData;
 
 beforeAll(async () => {
-  const source = await createSourcePhone();
+  const source = await createSourceServices();
   archive = await exportArchive(source);
   entries = unzipSync(archive);
   sourceData = readStoredData(source);
@@ -40,7 +40,7 @@ test.each<[string, () => Uint8Array]>([
       }),
   ],
 ])('an archive that was zipped again %s imports', async (_, createArchive) => {
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   await importArchive(target, createArchive());
   expect(readStoredData(target)).toEqual(sourceData);
 });
@@ -53,7 +53,7 @@ test.each<[string, () => Uint8Array]>([
   'a changed byte in a %s archive is refused or does not affect the data',
   async (_, createArchive) => {
     const bytes = createArchive();
-    const target = await createTargetPhone();
+    const target = await createTargetServices();
     const lastOffset = bytes.length - 1;
     const offsets = fc.oneof(
       fc.nat(lastOffset),

@@ -4,15 +4,15 @@ import { deleteAllData } from '@/services/delete-all-data';
 import { recordHandledResponse } from '@/storage/bookkeeping-repository';
 
 import { exportArchive } from '../support/backup-archives';
-import { createSourcePhone, PATIENT_LABEL } from '../support/backup-data';
+import { createSourceServices, PATIENT_LABEL } from '../support/backup-data';
 import { injectFault, queryRows, readStoredData, relaunchApp } from '../support/stored-data';
 import { createTestServices, setClock, type TestServices } from '../support/test-services';
 
 const PRIVATE_TEXTS = ['Entecavir', 'Ursodiol', 'Lamivudine', 'City Hospital', PATIENT_LABEL];
 
-/** Returns a phone that also has an archive, a picker copy, a draft and a delivered reminder. */
-async function createUsedPhone(): Promise<TestServices> {
-  const services = await createSourcePhone();
+/** Returns services that also have an archive, a picker copy, a draft and a delivered reminder. */
+async function createPopulatedServices(): Promise<TestServices> {
+  const services = await createSourceServices();
   await exportArchive(services);
   const pickerDirectory = `${services.files.cacheDirectory}/DocumentPicker`;
   services.files.createDirectory(pickerDirectory);
@@ -35,21 +35,21 @@ function listRemnants(services: TestServices): string[] {
 }
 
 test('delete-all leaves the data and settings of a fresh install', async () => {
-  const services = await createUsedPhone();
+  const services = await createPopulatedServices();
   await deleteAllData(services);
   expect(readStoredData(services)).toEqual(readStoredData(await createTestServices()));
   expect((await relaunchApp(services)).settingsStore.getState()).toEqual(DEFAULT_SETTINGS);
 });
 
 test('no name remains in the database bytes, the settings, the files or the notifications', async () => {
-  const services = await createUsedPhone();
+  const services = await createPopulatedServices();
   expect(listRemnants(services)).toEqual(expect.arrayContaining(PRIVATE_TEXTS));
   await deleteAllData(services);
   expect(listRemnants(services)).toEqual([]);
 });
 
 test('the write-ahead log is truncated after the vacuum', async () => {
-  const services = await createUsedPhone();
+  const services = await createPopulatedServices();
   const statements: string[] = [];
   services.sqlite.onQuery = (sql) => statements.push(sql);
   await deleteAllData(services);
@@ -59,7 +59,7 @@ test('the write-ahead log is truncated after the vacuum', async () => {
 describe('when the vacuum fails', () => {
   let services: TestServices;
   beforeEach(async () => {
-    services = await createUsedPhone();
+    services = await createPopulatedServices();
     services.sqlite.onQuery = (sql) => {
       if (sql === 'VACUUM') throw new Error('database or disk is full');
     };
@@ -83,7 +83,7 @@ describe('when the vacuum fails', () => {
 });
 
 test('bookkeeping rows and in-memory state are cleared', async () => {
-  const services = await createUsedPhone();
+  const services = await createPopulatedServices();
   recordHandledResponse(services.getDatabase(), 'response', services.clock.getTime());
   services.openRequestStore.setState({ target: { type: 'day', date: '2027-01-20' } });
 
@@ -97,7 +97,7 @@ test('bookkeeping rows and in-memory state are cleared', async () => {
 });
 
 test('a failed write keeps the records, the files and the reminders', async () => {
-  const services = await createSourcePhone();
+  const services = await createSourceServices();
   const expected = [readStoredData(services), services.notifier.scheduled];
   services.sqlite.isWriteFailing = true;
   await expect(deleteAllData(services)).rejects.toThrow();
@@ -105,13 +105,13 @@ test('a failed write keeps the records, the files and the reminders', async () =
 });
 
 test('a relaunch after a kill at any step finds everything up to the commit, then nothing', async () => {
-  const reference = await createUsedPhone();
+  const reference = await createPopulatedServices();
   const { operations } = injectFault(reference, Infinity, 'kill');
   await deleteAllData(reference);
   const commitIndex = operations.indexOf('commit');
 
   for (const faultIndex of operations.keys()) {
-    const services = await createUsedPhone();
+    const services = await createPopulatedServices();
     const oldData = readStoredData(services);
     const injection = injectFault(services, faultIndex, 'kill');
     await deleteAllData(services).catch(() => undefined);

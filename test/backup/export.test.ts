@@ -24,8 +24,8 @@ import {
   addDocuments,
   createJobControl,
   createPdfBytes,
-  createSourcePhone,
-  createTargetPhone,
+  createSourceServices,
+  createTargetServices,
   SAMPLE_NOW,
 } from '../support/backup-data';
 import { queryRows, readStoredData } from '../support/stored-data';
@@ -33,7 +33,7 @@ import { parseDateTime, type TestServices } from '../support/test-services';
 
 let services: TestServices;
 beforeEach(async () => {
-  services = await createSourcePhone();
+  services = await createSourceServices();
 });
 
 function listCacheFiles(): string[] {
@@ -150,7 +150,7 @@ test('an attachment without its file is reported at the export and at the import
 
 test('an attachment without its file does not keep the rest from being restored', async () => {
   removeFirstAttachmentFile();
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   await importArchive(target, await exportArchive(services));
   expect(readStoredData(target)).toEqual(readStoredData(services));
 });

@@ -2,7 +2,7 @@ import { updateSettings } from '@/services/settings';
 import { listReferencedFileNames } from '@/storage/backup-repository';
 
 import { exportArchive, importArchive } from '../support/backup-archives';
-import { createSourcePhone, createTargetPhone, PATIENT_LABEL } from '../support/backup-data';
+import { createSourceServices, createTargetServices, PATIENT_LABEL } from '../support/backup-data';
 import {
   injectFault,
   queryRows,
@@ -17,11 +17,11 @@ let newData: StoredData;
 let operations: string[];
 
 beforeAll(async () => {
-  const source = await createSourcePhone();
+  const source = await createSourceServices();
   archive = await exportArchive(source);
   newData = readStoredData(source);
 
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   const injection = injectFault(target, Infinity, 'failure');
   await importArchive(target, archive);
   operations = injection.operations;
@@ -69,7 +69,7 @@ test('the faults cover the file operations, the commit and the settings', () => 
 
 test('after a failure at any step, a rejection means the old data and a success the new', async () => {
   for (const faultIndex of listFaultIndexes()) {
-    const target = await createTargetPhone();
+    const target = await createTargetServices();
     const oldData = readStoredData(target);
     const injection = injectFault(target, faultIndex, 'failure');
 
@@ -86,7 +86,7 @@ test('after a failure at any step, a rejection means the old data and a success 
 test('a relaunch after a kill at any step finds the old data up to the commit, then the new', async () => {
   const commitIndex = operations.indexOf('commit');
   for (const faultIndex of listFaultIndexes()) {
-    const target = await createTargetPhone();
+    const target = await createTargetServices();
     const expectedData = faultIndex > commitIndex ? newData : readStoredData(target);
     const injection = injectFault(target, faultIndex, 'kill');
     await tryImport(target);
@@ -101,7 +101,7 @@ test('a relaunch after a kill at any step finds the old data up to the commit, t
 });
 
 test('a disk that fills up during staging leaves the old data and frees the space', async () => {
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   const expected = [readStoredData(target), target.files.listFileUris()];
   let writeCount = 0;
   target.files.onOperation = (operation) => {
@@ -112,10 +112,10 @@ test('a disk that fills up during staging leaves the old data and frees the spac
 });
 
 test('SQLITE_FULL during the transaction leaves the old data and frees the space', async () => {
-  const source = await createSourcePhone();
+  const source = await createSourceServices();
   queryRows(source, 'update lab_results set notes = hex(zeroblob(50000))');
   const largeArchive = await exportArchive(source);
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   const expected = [readStoredData(target), target.files.listFileUris()];
   queryRows(target, 'PRAGMA max_page_count = 1');
 
@@ -125,7 +125,7 @@ test('SQLITE_FULL during the transaction leaves the old data and frees the space
 });
 
 test('the old files survive when both the commit and the rollback fail', async () => {
-  const target = await createTargetPhone();
+  const target = await createTargetServices();
   const oldData = readStoredData(target);
   target.sqlite.onQuery = (sql) => {
     if (sql === 'commit' || sql === 'rollback') throw new Error('SQLITE_IOERR');
@@ -138,7 +138,7 @@ test('the old files survive when both the commit and the rollback fail', async (
 describe('when the key-value store cannot be written during the import', () => {
   let target: TestServices;
   beforeEach(async () => {
-    target = await createTargetPhone();
+    target = await createTargetServices();
     target.keyValueStore.onWrite = () => {
       throw new Error('ENOSPC');
     };

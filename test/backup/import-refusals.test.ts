@@ -11,7 +11,7 @@ import {
   getEntry,
   importArchive,
 } from '../support/backup-archives';
-import { createSourcePhone, createTargetPhone } from '../support/backup-data';
+import { createSourceServices, createTargetServices } from '../support/backup-data';
 import { readStoredData } from '../support/stored-data';
 import type { TestServices } from '../support/test-services';
 
@@ -27,12 +27,12 @@ let archive: Uint8Array;
 let attachmentPath: string;
 
 beforeAll(async () => {
-  source = await createSourcePhone();
+  source = await createSourceServices();
   archive = await exportArchive(source);
   attachmentPath = Object.keys(unzipSync(archive)).find((path) => path.endsWith('.pdf')) ?? '';
 });
 beforeEach(async () => {
-  target = await createTargetPhone();
+  target = await createTargetServices();
 });
 
 function readPhoneState(): unknown[] {

@@ -13,8 +13,8 @@ import {
 import {
   addDocuments,
   createPdfBytes,
-  createSourcePhone,
-  createTargetPhone,
+  createSourceServices,
+  createTargetServices,
   SAMPLE_NOW,
 } from '../support/backup-data';
 import { queryRows, readStoredData, relaunchApp } from '../support/stored-data';
@@ -24,8 +24,8 @@ let source: TestServices;
 let target: TestServices;
 let archive: Uint8Array;
 beforeEach(async () => {
-  source = await createSourcePhone();
-  target = await createTargetPhone();
+  source = await createSourceServices();
+  target = await createTargetServices();
   archive = await exportArchive(source);
 });
 

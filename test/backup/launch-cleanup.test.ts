@@ -3,13 +3,13 @@ import { cleanUpAtLaunch } from '@/services/file-cleanup';
 import { getAttachmentUri } from '@/services/file-paths';
 
 import { exportArchive, stageArchive } from '../support/backup-archives';
-import { createSourcePhone } from '../support/backup-data';
+import { createSourceServices } from '../support/backup-data';
 import { launchServices, type TestServices } from '../support/test-services';
 
 let services: TestServices;
 let referencedUris: string[];
 beforeEach(async () => {
-  services = await createSourcePhone();
+  services = await createSourceServices();
   referencedUris = services.files.listFileUris();
 });
 

@@ -57,7 +57,6 @@ export class MemoryFileStore implements FileStore {
       .map((uri) => ({
         name: uri.slice(directoryUri.length + 1),
         uri,
-        isDirectory: this.directories.has(uri),
       }));
   }
 

@@ -29,11 +29,11 @@ test('creating an existing directory keeps its files', () => {
   expect(files.getSize(fileUri)).toBe(3);
 });
 
-test('a listing tells files from directories', () => {
+test('a listing holds files and directories', () => {
   files.createDirectory(`${directoryUri}/nested`);
   expect(files.listDirectory(directoryUri)).toEqual([
-    { name: 'file.bin', uri: fileUri, isDirectory: false },
-    { name: 'nested', uri: `${directoryUri}/nested`, isDirectory: true },
+    { name: 'file.bin', uri: fileUri },
+    { name: 'nested', uri: `${directoryUri}/nested` },
   ]);
 });
 

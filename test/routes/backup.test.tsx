@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { exportArchive } from '../support/backup-archives';
-import { createSourcePhone, createTargetPhone, SAMPLE_NOW } from '../support/backup-data';
+import { createSourceServices, createTargetServices, SAMPLE_NOW } from '../support/backup-data';
 import { createOnboardedServices, pressButton, renderApp } from '../support/render-app';
 import { runJob } from '../support/run-job';
 import { readStoredData } from '../support/stored-data';
@@ -10,7 +10,7 @@ import type { TestServices } from '../support/test-services';
 describe('export', () => {
   let services: TestServices;
   beforeEach(async () => {
-    services = await createSourcePhone();
+    services = await createSourceServices();
     await renderApp(services, '/backup/export');
   });
 
@@ -71,7 +71,7 @@ describe('import', () => {
   let source: TestServices;
   let archive: Uint8Array;
   beforeEach(async () => {
-    source = await createSourcePhone();
+    source = await createSourceServices();
     archive = await exportArchive(source);
   });
 
@@ -82,7 +82,7 @@ describe('import', () => {
   }
 
   test('the review shows the date and both counts, and changes nothing', async () => {
-    const target = await createTargetPhone();
+    const target = await createTargetServices();
     const oldData = readStoredData(target);
     await chooseFile(target, archive);
     expect(screen.getByText('Exported 21 Jan 2027 at 09:00')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('import', () => {
   });
 
   test('existing data is replaced after a second confirmation', async () => {
-    const target = await createTargetPhone();
+    const target = await createTargetServices();
     await chooseFile(target, archive);
     await pressButton('Replace my data');
     await runJob('Replace everything');
@@ -111,7 +111,7 @@ describe('import', () => {
   test.each(['Use another file', 'Back'])(
     '%s on the review removes the staged files',
     async (buttonName) => {
-      const target = await createTargetPhone();
+      const target = await createTargetServices();
       await chooseFile(target, archive);
       await pressButton(buttonName);
       expect(target.files.listFileUris(target.files.cacheDirectory)).toEqual([]);
@@ -119,7 +119,7 @@ describe('import', () => {
   );
 
   test('a refused file shows its cause', async () => {
-    await chooseFile(await createTargetPhone(), archive.slice(0, 5000));
+    await chooseFile(await createTargetServices(), archive.slice(0, 5000));
     expect(screen.getByRole('alert')).toHaveTextContent(/This file is incomplete/);
   });
 
@@ -148,7 +148,7 @@ describe('import', () => {
 });
 
 test('the first screen of a launch finds earlier exports removed', async () => {
-  const services = await createSourcePhone();
+  const services = await createSourceServices();
   await exportArchive(services);
   await renderApp(services);
   expect(services.files.listFileUris(services.files.cacheDirectory)).toEqual([]);

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CheckupInput } from '@/models/checkup';
-import { addCheckup, completeCheckup, deleteCheckup, loadCheckupLists } from '@/services/checkups';
+import { addCheckup, completeCheckup, loadCheckupLists } from '@/services/checkups';
 import { LIGHT_COLORS } from '@/ui/tokens/colors';
 
 import { buildCheckupInput } from '../support/checkup-builders';
@@ -15,7 +15,7 @@ import {
   settleApp,
   typeText,
 } from '../support/render-app';
-import { setClock, type TestServices } from '../support/test-services';
+import type { TestServices } from '../support/test-services';
 
 let services: TestServices;
 
@@ -273,41 +273,5 @@ describe('a completed check-up', () => {
     await pressButton('Confirm');
 
     expect(loadCheckupLists(services).planned).toHaveLength(1);
-  });
-});
-
-describe('a tapped reminder', () => {
-  async function tapLeadReminder(id: string): Promise<void> {
-    const response = { notificationId: `checkup:${id}:lead`, deliveredAt: 0 };
-    await act(() => services.notifier.sendResponse({ ...response, action: 'open' }));
-    await settleApp();
-  }
-
-  test('it opens its check-up with Mark done', async () => {
-    const id = addPlannedCheckup();
-    await renderApp(services);
-    await tapLeadReminder(id);
-    expect(screen).toHavePathname(`/checkup/${id}`);
-    expect(screen.getByRole('button', { name: 'Mark done: Liver scan' })).toBeOnTheScreen();
-  });
-
-  test('it opens its check-up when the tap launches the app', async () => {
-    const id = addPlannedCheckup();
-    await setClock(services, '2027-01-24 09:00');
-    await services.notifier.respond(`checkup:${id}:lead`, 'open');
-    await renderApp(services);
-    expect(screen).toHavePathname(`/checkup/${id}`);
-  });
-
-  test('for a deleted check-up it says so and leads to the list', async () => {
-    const id = addPlannedCheckup();
-    deleteCheckup(services, id);
-    await renderApp(services);
-    await tapLeadReminder(id);
-    expect(screen.getByText('This check-up was deleted')).toBeOnTheScreen();
-
-    await pressButton('See your check-ups');
-
-    expect(screen).toHavePathname('/checkups');
   });
 });

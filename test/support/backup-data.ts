@@ -108,8 +108,8 @@ async function addRecords(services: TestServices): Promise<void> {
   completeCheckup(services, checkupId, { doneDate: '2027-01-05', shouldCreateNext: true });
 }
 
-/** Returns a phone with a row in every table and no default setting, all made by the services. */
-export async function createSourcePhone(): Promise<TestServices> {
+/** Returns services with a row in every table and no default setting, all written through service calls. */
+export async function createSourceServices(): Promise<TestServices> {
   const services = await createTestServices('2027-01-18 07:00');
   await updateSettings(services, {
     disclaimerAccepted: true,
@@ -124,8 +124,8 @@ export async function createSourcePhone(): Promise<TestServices> {
   return services;
 }
 
-/** Returns a phone with another sandbox path and data of its own, for an import to replace. */
-export async function createTargetPhone(now = SAMPLE_NOW): Promise<TestServices> {
+/** Returns services with another sandbox path and data of their own, for an import to replace. */
+export async function createTargetServices(now = SAMPLE_NOW): Promise<TestServices> {
   const services = await createTestServices(now, { sandboxUri: 'file:///other-sandbox' });
   await updateSettings(services, { disclaimerAccepted: true, patientLabel: 'Previous label' });
   addMedicine(services, buildMedicineInput({ name: 'Tenofovir', times: ['12:00'] }));

@@ -29,7 +29,6 @@ export function createFileStore(): FileStore {
       new Directory(uri).list().map((entry) => ({
         name: entry.name,
         uri: getUri(entry),
-        isDirectory: entry instanceof Directory,
       })),
     createDirectory,
     readBytes: (uri) => new File(uri).bytes(),

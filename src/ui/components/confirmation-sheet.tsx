@@ -8,7 +8,6 @@ interface Props {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  variant?: 'destructive' | 'primary';
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -18,13 +17,12 @@ export function ConfirmationSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  variant = 'destructive',
   onConfirm,
   onCancel,
 }: Props): ReactElement {
   return (
     <Sheet title={title} message={message} onClose={onCancel}>
-      <Button label={confirmLabel} variant={variant} onPress={onConfirm} />
+      <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
       <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
     </Sheet>
   );

@@ -52,8 +52,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.outline,
     borderRadius: RADII.field,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     backgroundColor: colors.card,
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,

@@ -84,7 +84,7 @@ export function MarkerChart({ series }: { series: MarkerSeries }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
-  frame: { height: HEIGHT, userSelect: 'none' },
+  frame: { height: HEIGHT },
   // Touch coordinates are relative to the touched view, so only the frame may receive touches.
   content: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -9,12 +9,18 @@ import { ExportReadyScreen } from '@/ui/backup/export-ready-screen';
 import { ExportScreen } from '@/ui/backup/export-screen';
 
 export default function BackupExportRoute(): ReactElement {
-  const { backup, progress, errorMessage, start, cancel, share } = useBackupExport();
+  const { backup, progress, errorMessage, start, cancel, shareArchive } = useBackupExport();
   const countsQuery = useRecordCounts();
   const { lastBackupAt } = useSettings();
 
   if (backup) {
-    return <ExportReadyScreen backup={backup} onShare={() => void share(backup)} onDone={goBack} />;
+    return (
+      <ExportReadyScreen
+        backup={backup}
+        onShare={() => void shareArchive(backup)}
+        onDone={goBack}
+      />
+    );
   }
   return (
     <ExportScreen
