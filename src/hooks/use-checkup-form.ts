@@ -1,9 +1,4 @@
-import {
-  revalidateLogic,
-  useForm,
-  useStore,
-  type ReactFormExtendedApi,
-} from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 
 import type { Checkup } from '@/models/checkup';
 import {
@@ -13,21 +8,13 @@ import {
   type CheckupFormValues,
 } from '@/models/checkup-form';
 
+import type { ValidatedFormApi } from './validated-form-api';
+
 type EditsHandler = (edits: CheckupEdits) => unknown;
 
-/** The type parameters between the values and the submit meta are the form's validators. */
-export type CheckupFormApi = ReactFormExtendedApi<
+export type CheckupFormApi = ValidatedFormApi<
   CheckupFormValues,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
   typeof checkupFormSchema,
-  undefined,
-  undefined,
   { onValid: EditsHandler }
 >;
 

@@ -1,31 +1,14 @@
-import {
-  revalidateLogic,
-  useForm,
-  useStore,
-  type ReactFormExtendedApi,
-} from '@tanstack/react-form';
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
+import type { ValidatedFormApi } from './validated-form-api';
+
 /** `restored` is a new entry whose unsaved form outlived the app. */
 export type EntryFormMode = 'new' | 'restored' | 'edit';
 
-/** The type parameters between the values and the submit meta are the form's validators. */
-type EntryFormApi<Values> = ReactFormExtendedApi<
-  Values,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  undefined,
-  z.ZodType<Values>,
-  undefined,
-  undefined,
-  unknown
->;
+type EntryFormApi<Values> = ValidatedFormApi<Values, z.ZodType<Values>>;
 
 interface Options<Values> {
   mode: EntryFormMode;

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { Circle, Text as SvgText, TSpan } from 'react-native-svg';
 
@@ -48,7 +49,7 @@ test('acceptance check 8: 20000 and below detection chart as two points on a log
   const chart = screen.getByRole('img', {
     name: 'HBV DNA chart, IU/mL, log scale. 2 points: 20,000 IU/mL on 9 Jun 2026 to Below detection on 21 Jan 2027.',
   });
-  const listTexts = (type: typeof SvgText | typeof TSpan): unknown[] =>
+  const listTexts = (type: ComponentType<object>): unknown[] =>
     within(chart)
       .UNSAFE_getAllByType(type)
       .map(({ props }) => props.children);

@@ -28,7 +28,7 @@ beforeEach(() => {
 
 test.each<[string, (services: TestServices, date: LocalDate) => unknown]>([
   [
-    'labs',
+    'lab',
     (services, date) => saveLabResult(services, buildLabResult(date, [buildLabValue('ALT', 30)])),
   ],
   ['imaging', (services, date) => saveImagingExam(services, buildImagingInput({ date }))],
