@@ -10,7 +10,8 @@ export function readRows<Table extends SQLiteTable>(
   query: { values(): unknown[][] },
 ): Table['$inferSelect'][] {
   const columns = Object.entries(getTableColumns(table));
-  return query.values().map((values) => {
+  const valueRows = query.values();
+  return valueRows.map((values) => {
     const row: Record<string, unknown> = {};
     columns.forEach(([key, column], index) => {
       row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);

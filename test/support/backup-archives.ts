@@ -77,7 +77,7 @@ export function editDatabase(services: TestServices, archive: Uint8Array, sql: s
   return editAndRehash(archive, (entries) => {
     const connection = services.sqlite.openSnapshot(getEntry(entries, 'database.sqlite'));
     connection.executeQuery(sql);
-    entries['database.sqlite'] = connection.serialize();
+    entries['database.sqlite'] = new Uint8Array(connection.serialize());
     connection.close();
   });
 }
