@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { CDPSession, Page } from 'playwright-core';
 
 import type { PreviewHandle } from '../preview/preview-handle';
 
@@ -16,7 +16,10 @@ export class AppPage {
   /** The URLs of the network requests since the launch finished. */
   readonly requestUrls: string[] = [];
 
-  constructor(readonly page: Page) {
+  constructor(
+    readonly page: Page,
+    readonly session: CDPSession,
+  ) {
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) this.consoleProblems.push(message.text());
     });
@@ -24,6 +27,11 @@ export class AppPage {
     page.on('request', (request) => {
       if (!/^(blob|data):/.test(request.url())) this.requestUrls.push(request.url());
     });
+  }
+
+  /** Takes effect in full at the next launch, as on a phone. */
+  async setTimeZone(timezoneId: string): Promise<void> {
+    await this.session.send('Emulation.setTimezoneOverride', { timezoneId });
   }
 
   async launch(url: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Browser, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
 import type { PrintJob } from '@/platform/printer';
 
@@ -24,6 +24,8 @@ export interface AppOptions extends LaunchOptions {
   path?: string;
   scheme?: 'light' | 'dark';
   size?: PhoneSize;
+  /** An IANA name. The default is Europe/Berlin. */
+  timeZone?: string;
   /** Device pixels per point. The default is 1. */
   pixelRatio?: number;
 }
@@ -37,7 +39,7 @@ export interface Harness {
   close(): Promise<void>;
 }
 
-async function openPhonePage(browser: Browser, options: AppOptions): Promise<Page> {
+async function openPhonePage(browser: Browser, options: AppOptions): Promise<AppPage> {
   const { width, height, insets } = PHONE_SIZES[options.size ?? 'medium'];
   const page = await browser.newPage({
     viewport: { width, height },
@@ -45,7 +47,6 @@ async function openPhonePage(browser: Browser, options: AppOptions): Promise<Pag
     colorScheme: options.scheme ?? 'light',
     reducedMotion: 'reduce',
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const session = await page.context().newCDPSession(page);
@@ -55,7 +56,9 @@ async function openPhonePage(browser: Browser, options: AppOptions): Promise<Pag
   await page.exposeFunction('printPdfToBase64', async (job: PrintJob) =>
     Buffer.from(await printPdf(browser, job)).toString('base64'),
   );
-  return page;
+  const app = new AppPage(page, session);
+  await app.setTimeZone(options.timeZone ?? 'Europe/Berlin');
+  return app;
 }
 
 /** Builds the preview if a source changed, serves it on loopback and launches Chromium. */
@@ -74,7 +77,7 @@ export async function startHarness(): Promise<Harness> {
     origin,
     getLaunchUrl,
     async runApp(options, run) {
-      const app = new AppPage(await openPhonePage(browser, options));
+      const app = await openPhonePage(browser, options);
       try {
         await app.launch(getLaunchUrl(options));
         const result = await run(app);

@@ -20,6 +20,8 @@ export interface PreviewHandle {
   enterForeground(): Promise<void>;
   /** Moves the clock to `YYYY-MM-DDTHH:mm`, delivers what is due and enters the foreground. */
   setClock(dateTime: string): Promise<void>;
+  /** Suspends the app until `enterForeground`, moves the clock and delivers what is due. */
+  setClockInBackground(dateTime: string): Promise<void>;
   setPermission(permission: NotificationPermission): Promise<void>;
   setExactAlarms(canScheduleExactly: boolean): Promise<void>;
   setFailure(name: FailureName, isFailing: boolean): void;
@@ -72,8 +74,15 @@ export function createPreviewHandle(platform: BrowserPlatform, services: Service
   }
 
   function enterForeground(): Promise<void> {
+    clock.isAppSuspended = false;
     device.enterForeground();
     return waitUntilIdle();
+  }
+
+  async function setClockInBackground(dateTime: string): Promise<void> {
+    await waitUntilIdle();
+    clock.isAppSuspended = true;
+    clock.moveTo(parseDateTime(dateTime));
   }
 
   return {
@@ -81,9 +90,9 @@ export function createPreviewHandle(platform: BrowserPlatform, services: Service
     services,
     waitUntilIdle,
     enterForeground,
+    setClockInBackground,
     async setClock(dateTime) {
-      await waitUntilIdle();
-      clock.moveTo(parseDateTime(dateTime));
+      await setClockInBackground(dateTime);
       await enterForeground();
     },
     setPermission(permission) {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { startHarness, type AppOptions } from '../harness/harness';
 import { runConcurrently } from '../harness/run-concurrently';
-import { loadShots } from './shot';
+import { loadScreenshotCases } from './screenshot-case';
 import { takeScreenshot } from './take-screenshot';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../artifacts/screenshots');
@@ -44,13 +44,18 @@ function listDisplays(): (AppOptions & { suffix: string })[] {
 
 async function takeScreenshots(): Promise<void> {
   const displays = listDisplays();
-  const shots = await loadShots(filters);
-  const jobs = shots.flatMap((shot) => displays.map((display) => ({ shot, display })));
+  const cases = await loadScreenshotCases(filters);
+  const jobs = cases.flatMap((screenshotCase) =>
+    displays.map((display) => ({ screenshotCase, display })),
+  );
   const harness = await startHarness();
-  await runConcurrently(jobs, WORKER_COUNT, async ({ shot, display }) => {
-    const path = relative('.', join(OUTPUT_DIRECTORY, `${shot.name}-${display.suffix}.png`));
+  await runConcurrently(jobs, WORKER_COUNT, async ({ screenshotCase, display }) => {
+    const path = relative(
+      '.',
+      join(OUTPUT_DIRECTORY, `${screenshotCase.name}-${display.suffix}.png`),
+    );
     try {
-      await takeScreenshot(harness, shot, display, path);
+      await takeScreenshot(harness, screenshotCase, display, path);
       console.log(path);
     } catch (error) {
       console.error(`FAILED ${path}\n${String(error)}`);

@@ -1,6 +1,6 @@
 import type { AppPage } from '../harness/app-page';
 import type { AppOptions, Harness } from '../harness/harness';
-import type { Shot } from './shot';
+import type { ScreenshotCase } from './screenshot-case';
 
 const MAX_FULL_HEIGHT = 4000;
 
@@ -25,15 +25,15 @@ async function expandWindow(app: AppPage): Promise<void> {
 /** Writes the PNG to `path`. If a step fails, it writes the screen at that point and rejects. */
 export function takeScreenshot(
   harness: Harness,
-  shot: Shot,
+  screenshotCase: ScreenshotCase,
   display: AppOptions,
   path: string,
 ): Promise<void> {
-  return harness.runApp({ ...display, ...shot }, async (app) => {
+  return harness.runApp({ ...display, ...screenshotCase }, async (app) => {
     try {
-      await shot.steps?.(app);
+      await screenshotCase.steps?.(app);
       await app.waitUntilSettled();
-      if (shot.isFullHeight) await expandWindow(app);
+      if (screenshotCase.isFullHeight) await expandWindow(app);
     } finally {
       await app.page.screenshot({ path });
     }

@@ -60,7 +60,7 @@ export function createBrowserPlatform(
     keyValueStore: new MemoryKeyValueStore(),
     logger: new BrowserLogger(),
     mediaPicker: new BrowserMediaPicker(files),
-    notifier: new FakeNotifier(clock),
+    notifier: new FakeNotifier(clock.systemClock),
     printer: new BrowserPrinter(files),
     sharer: new DownloadSharer(files),
     sqlite: new SqlJsDriver(sqlJs, databaseBytes),

@@ -1,3 +1,5 @@
+import type { Clock } from '@/platform/clock';
+
 import { FakeClock } from '../../test/fakes/fake-clock';
 
 const TICK_INTERVAL_MS = 1000;
@@ -10,11 +12,25 @@ function getStateTime(state: ClockState): number {
 }
 
 export class PreviewClock extends FakeClock {
+  /** While true, the app's timers do not fire, as in a suspended app. */
+  isAppSuspended = false;
+  /** The same time for the operating system, whose timers always fire. */
+  readonly systemClock: Clock = {
+    getTime: () => this.getTime(),
+    setTimer: (fireAt, callback) => super.setTimer(fireAt, callback),
+  };
+
   constructor(public state: ClockState) {
     super(getStateTime(state));
     if ('offsetMs' in state) {
       setInterval(() => this.setTime(getStateTime(this.state)), TICK_INTERVAL_MS);
     }
+  }
+
+  override setTimer(fireAt: number, callback: () => void): () => void {
+    return super.setTimer(fireAt, () => {
+      if (!this.isAppSuspended) callback();
+    });
   }
 
   /** Jumps to `time`. A running clock runs on from there. */

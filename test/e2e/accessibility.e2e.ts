@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE } from '@/ui/tokens/layout';
 import type { AppPage } from '../../dev/harness/app-page';
 import type { Harness } from '../../dev/harness/harness';
 import { PHONE_SIZES } from '../../dev/preview/phone-sizes';
-import { loadShots, type Shot } from '../../dev/screenshots/shot';
+import { loadScreenshotCases, type ScreenshotCase } from '../../dev/screenshots/screenshot-case';
 import { findAccessibilityProblems } from './support/find-accessibility-problems';
 import { getHarness, testApp } from './support/test-app';
 
@@ -17,29 +17,35 @@ function auditScreen(app: AppPage): Promise<string[]> {
 }
 
 /** Reaches the state at the default size, as the screenshots do, and audits it at the smallest. */
-async function auditShot(harness: Harness, app: AppPage, shot: Shot): Promise<string[]> {
+async function auditCase(
+  harness: Harness,
+  app: AppPage,
+  screenshotCase: ScreenshotCase,
+): Promise<string[]> {
   await app.page.setViewportSize(PHONE_SIZES.medium);
-  await app.launch(harness.getLaunchUrl(shot));
-  await shot.steps?.(app);
+  await app.launch(harness.getLaunchUrl(screenshotCase));
+  await screenshotCase.steps?.(app);
   await app.page.setViewportSize(PHONE_SIZES.small);
   await app.waitUntilSettled();
   return auditScreen(app);
 }
 
-void test('every shot has named, thumb-sized controls and fits 320 points', async () => {
+void test('every screen has named, thumb-sized controls and fits 320 points', async () => {
   const harness = await getHarness();
   // The heavy scenario shows the same screens and takes several times as long to seed.
-  const shots = (await loadShots()).filter(({ scenario }) => scenario !== 'heavy');
+  const cases = (await loadScreenshotCases()).filter(({ scenario }) => scenario !== 'heavy');
   const problems = new Set<string>();
 
   // Each worker keeps one page, which halves the launch time.
-  const sharedIterator = shots.values();
+  const sharedIterator = cases.values();
   const workers = Array.from({ length: WORKER_COUNT }, () =>
     harness.runApp({}, async (app) => {
-      for (const shot of sharedIterator) {
-        const shotProblems = await auditShot(harness, app, shot).catch((error) => [String(error)]);
-        for (const problem of [...shotProblems, ...app.consoleProblems.splice(0)]) {
-          problems.add(`${shot.name}: ${problem}`);
+      for (const screenshotCase of sharedIterator) {
+        const caseProblems = await auditCase(harness, app, screenshotCase).catch((error) => [
+          String(error),
+        ]);
+        for (const problem of [...caseProblems, ...app.consoleProblems.splice(0)]) {
+          problems.add(`${screenshotCase.name}: ${problem}`);
         }
       }
     }),

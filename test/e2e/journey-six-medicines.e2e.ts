@@ -142,38 +142,31 @@ async function assertFigures(app: AppPage): Promise<string> {
 }
 
 void test('six medicines over two months keep their reminders and figures, also on a new phone', () =>
-  runOnNewPhone(
-    { now: '2027-03-01T07:00', timeZone: 'Europe/Berlin' },
-    async (app, setTimeZone) => {
-      for (const medicine of FIRST_PLAN) await addMedicine(app, medicine);
-      await assertRemindedUntil(app, FIRST_WEEK, '2027-03-07T22:00');
-      await assertToday(app, FIRST_WEEK);
+  runOnNewPhone({ now: '2027-03-01T07:00', timeZone: 'Europe/Berlin' }, async (app) => {
+    for (const medicine of FIRST_PLAN) await addMedicine(app, medicine);
+    await assertRemindedUntil(app, FIRST_WEEK, '2027-03-07T22:00');
+    await assertToday(app, FIRST_WEEK);
 
-      await changeDose(app, 'Carvedilol', '12.5');
-      await assertRemindedUntil(app, AFTER_DOSE_CHANGE, '2027-03-11T22:00');
+    await changeDose(app, 'Carvedilol', '12.5');
+    await assertRemindedUntil(app, AFTER_DOSE_CHANGE, '2027-03-11T22:00');
 
-      await togglePause(app, 'Furosemide');
-      await assertRemindedUntil(app, DURING_PAUSE, '2027-03-16T22:00');
-      await togglePause(app, 'Furosemide');
-      await assertRemindedUntil(app, BEFORE_FLIGHT, '2027-03-20T02:00');
+    await togglePause(app, 'Furosemide');
+    await assertRemindedUntil(app, DURING_PAUSE, '2027-03-16T22:00');
+    await togglePause(app, 'Furosemide');
+    await assertRemindedUntil(app, BEFORE_FLIGHT, '2027-03-20T02:00');
 
-      await setTimeZone('Asia/Tokyo');
-      await app.relaunch();
-      await passFlightDay(app);
-      await assertRemindedUntil(app, AFTER_FLIGHT, '2027-03-31T22:00');
+    await app.setTimeZone('Asia/Tokyo');
+    await app.relaunch();
+    await passFlightDay(app);
+    await assertRemindedUntil(app, AFTER_FLIGHT, '2027-03-31T22:00');
 
-      await passThreeWeeksWithoutOpening(app);
-      await assertRemindedUntil(app, AFTER_ABSENCE, '2027-04-30T22:00');
-      const pdfText = await assertFigures(app);
+    await passThreeWeeksWithoutOpening(app);
+    await assertRemindedUntil(app, AFTER_ABSENCE, '2027-04-30T22:00');
+    const pdfText = await assertFigures(app);
 
-      await runOnNewPhone({ now: '2027-04-30T22:00', timeZone: 'Asia/Tokyo' }, async (newApp) => {
-        await transferBackup(app, newApp);
-        assert.equal(await assertFigures(newApp), pdfText);
-        await assertRemindedUntil(
-          newApp,
-          listDoses(FINAL_PLAN, ['2027-05-01']),
-          '2027-05-01T22:00',
-        );
-      });
-    },
-  ));
+    await runOnNewPhone({ now: '2027-04-30T22:00', timeZone: 'Asia/Tokyo' }, async (newApp) => {
+      await transferBackup(app, newApp);
+      assert.equal(await assertFigures(newApp), pdfText);
+      await assertRemindedUntil(newApp, listDoses(FINAL_PLAN, ['2027-05-01']), '2027-05-01T22:00');
+    });
+  }));

@@ -4,6 +4,7 @@ import { DOSE_STATES, type Dose } from '@/models/dose';
 import { getDoseDate } from '@/models/dose-day';
 import { groupBy } from '@/models/group-by';
 import { HOUR_MS, MINUTE_MS } from '@/models/local-date';
+import { EVERY_WEEKDAY } from '@/models/medicine';
 import { markDose, setDoseStates, undoDose } from '@/services/doses';
 import {
   addMedicine,
@@ -39,10 +40,7 @@ const TIMES = ['00:00', '01:30', '02:30', '03:30', '08:00', '09:00', '13:00', '2
 const inputArbitrary = fc
   .record({
     times: fc.subarray(TIMES, { minLength: 1, maxLength: 6 }),
-    weekdays: fc.oneof(
-      fc.constant([1, 2, 3, 4, 5, 6, 7]),
-      fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
-    ),
+    weekdays: fc.oneof(fc.constant(EVERY_WEEKDAY), fc.subarray(EVERY_WEEKDAY, { minLength: 1 })),
     doseAmount: fc.integer({ min: 1, max: 3 }),
     followUpMinutes: fc.constantFrom(0, 15, 60),
     remindersOn: fc.constantFrom(true, true, true, false),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter } from '@/hooks/use-session';
 import { AppText } from '@/ui/components/app-text';
 import { IconButton } from '@/ui/components/icon-button';
@@ -24,10 +25,14 @@ interface Props {
 export function CountPicker(props: Props): ReactElement {
   const { label, description, unit, value, minimum, maximum, presets, onChange } = props;
   const formatter = useFormatter();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <View style={styles.picker}>
       <View style={styles.stepper}>
-        <AppText aria-live="polite" style={styles.description}>
+        <AppText
+          aria-live="polite"
+          style={isNarrow ? styles.fullWidthDescription : styles.description}
+        >
           {description}
         </AppText>
         <IconButton
@@ -61,6 +66,7 @@ export function CountPicker(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.md },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stepper: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   description: { flex: 1 },
+  fullWidthDescription: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useColors } from '@/ui/theme';
 import type { ColorName } from '@/ui/tokens/colors';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/ui/tokens/layout';
@@ -43,6 +44,7 @@ export function Button({
   ...touchableProps
 }: Props): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsLayoutNarrow();
   const { foreground, background, border }: VariantColors = VARIANTS[variant];
   return (
     <Touchable
@@ -52,6 +54,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        isNarrow && styles.narrow,
         background && { backgroundColor: colors[background] },
         border && { borderColor: colors[border], borderWidth: 1.5 },
         style,
@@ -59,7 +62,9 @@ export function Button({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={foreground} />}
+      {!isBusy && icon && !(isNarrow && size === 'large') && (
+        <Icon name={icon} color={foreground} />
+      )}
       <AppText
         variant={size === 'large' ? 'body' : 'label'}
         weight="semibold"
@@ -84,5 +89,6 @@ const styles = StyleSheet.create({
   },
   medium: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.lg },
   large: { minHeight: 52, paddingHorizontal: 24 },
+  narrow: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
 });

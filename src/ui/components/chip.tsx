@@ -70,7 +70,7 @@ export function ChipChoice<Value>({
 }: ChipChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label} style={styles.choices}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -101,6 +101,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.fill,
   },
   selectedChip: { backgroundColor: colors.primary },
-  choice: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  choices: { gap: 6 },
+  choice: { flexGrow: 1, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 }));

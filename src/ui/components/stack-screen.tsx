@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/navigation';
+import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { createStylesHook } from '@/ui/theme';
 import { GUTTER, MIN_TARGET_SIZE, SPACING } from '@/ui/tokens/layout';
 import { COMPACT_MAX_SCALE } from '@/ui/tokens/typography';
@@ -31,6 +32,7 @@ export function StackScreen({
   ...bodyProps
 }: Props): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsLayoutNarrow();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -51,7 +53,7 @@ export function StackScreen({
       <ScreenBody {...bodyProps} />
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View style={styles.footer}>{footer}</View>
+          <View style={[styles.footer, isNarrow && styles.dividedFooter]}>{footer}</View>
         </KeyboardStickyView>
       )}
     </View>
@@ -68,6 +70,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   title: { flex: 1 },
   action: { minWidth: MIN_TARGET_SIZE },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.outline },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter } from '@/hooks/use-session';
@@ -15,6 +15,10 @@ import { SPACING } from '@/ui/tokens/layout';
 
 import { DoseStateMark } from './dose-state-mark';
 import { MedicineGlyph } from './medicine-glyph';
+
+/** At 100% text. With less room, the button or the state wraps below the name. */
+const MIN_SUMMARY_WIDTH = 140;
+const MIN_DESCRIPTION_WIDTH = 88;
 
 interface Props {
   dose: Dose;
@@ -37,6 +41,8 @@ export const DoseRow = memo(function DoseRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const isNarrow = useIsLayoutNarrow();
+  const { fontScale } = useWindowDimensions();
+  const summaryStyle = [styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }];
   const scheduledTime = formatter.formatTime(getScheduledTime(dose));
   const takenTime = getTakenTime(dose);
   const takenText = takenTime && formatter.formatTime(takenTime);
@@ -52,7 +58,7 @@ export const DoseRow = memo(function DoseRow({
     <>
       {!isNarrow && <MedicineGlyph unit={dose.doseUnit} />}
       <View style={styles.texts}>
-        <View style={styles.description}>
+        <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
           <AppText variant="headline">{dose.medicineName}</AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={3}>
             {notes ? `${amount} · ${notes}` : amount}
@@ -86,12 +92,12 @@ export const DoseRow = memo(function DoseRow({
           onAccessibilityAction={openSheet}
           onPress={openSheet}
           onLongPress={openSheet}
-          style={styles.summary}
+          style={summaryStyle}
         >
           {summary}
         </Touchable>
       ) : (
-        <View accessible aria-label={spokenLabel} style={styles.summary}>
+        <View accessible aria-label={spokenLabel} style={summaryStyle}>
           {summary}
         </View>
       )}
@@ -126,7 +132,6 @@ const useStyles = createStylesHook((colors) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -139,7 +144,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  description: { flexGrow: 1, flexShrink: 1 },
   outcome: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   button: { paddingHorizontal: 14 },
 }));

@@ -102,7 +102,7 @@ export function MarkerField(props: Props): ReactElement {
           <TextBox
             ref={inputRef}
             aria-label={`${label} value`}
-            value={draft.belowDetection ? BELOW_DETECTION_LABEL : draft.value.text}
+            value={draft.belowDetection ? '—' : draft.value.text}
             readOnly={draft.belowDetection}
             placeholder={isWide ? 'As printed' : undefined}
             isInvalid={Boolean(valueError)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsLayoutNarrow } from '@/hooks/use-is-layout-narrow';
 import { useFormatter, useSession } from '@/hooks/use-session';
@@ -13,11 +13,14 @@ import { Icon } from '@/ui/components/icon';
 import { createStylesHook } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens/layout';
 
+const SMALL_PHONE_WIDTH = 360;
+
 /** Today's ring, the countdown to the next dose, and the streak. */
 export function ProgressCard({ overview }: { overview: TodayOverview }): ReactElement {
   const styles = useStyles();
   const formatter = useFormatter();
   const isNarrow = useIsLayoutNarrow();
+  const isSmallPhone = useWindowDimensions().width < SMALL_PHONE_WIDTH;
   const now = useSession((state) => state.now);
   const { today, weekCounts, nextDose, streakDayCount } = overview;
   const { taken, total } = getDayProgress(weekCounts.find(({ date }) => date === today));
@@ -29,9 +32,14 @@ export function ProgressCard({ overview }: { overview: TodayOverview }): ReactEl
         role="img"
         aria-label={total > 0 ? `${taken} of ${total} taken` : 'No doses today'}
       >
-        <ProgressRing size={112} thickness={11} fraction={taken / (total || 1)} trackColor="card">
+        <ProgressRing
+          size={isSmallPhone ? 96 : 112}
+          thickness={isSmallPhone ? 9 : 11}
+          fraction={taken / (total || 1)}
+          trackColor="card"
+        >
           <AppText
-            variant={total > 0 && total < 10 ? 'title' : 'headline'}
+            variant={total > 0 && total < 10 && !isSmallPhone ? 'title' : 'headline'}
             weight="bold"
             allowFontScaling={false}
           >
@@ -68,7 +76,7 @@ export function ProgressCard({ overview }: { overview: TodayOverview }): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 18 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   stackedCard: { flexDirection: 'column' },
   stackedDetails: { alignSelf: 'stretch', flexBasis: 'auto' },
   nextDose: { alignSelf: 'stretch' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { MEDICAL_DISCLAIMER } from '@/models/disclaimer';
@@ -13,17 +13,14 @@ import { SproutIllustration } from '@/ui/illustrations/sprout-illustration';
 import { createStylesHook } from '@/ui/theme';
 import { GUTTER, SPACING } from '@/ui/tokens/layout';
 
-const MAX_ILLUSTRATION_SIZE = 200;
-
 export function WelcomeScreen({ onAccept }: { onAccept: () => void }): ReactElement {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
   // The button is part of the scrolling content, so it is never reached before the notice.
   return (
     <SafeAreaView style={styles.screen}>
       <ScreenBody>
         <View style={styles.introduction}>
-          <SproutIllustration size={Math.min(MAX_ILLUSTRATION_SIZE, height * 0.23)} />
+          <SproutIllustration size={200} />
           <AppText role="heading" variant="display">
             Jadewell
           </AppText>

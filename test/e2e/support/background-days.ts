@@ -33,11 +33,8 @@ async function runInBackground(plan: BackgroundPlan): Promise<DeliveredReminder[
   const { clock, notifier } = window.preview.platform;
   const formatDateTime = (time: number): string => new Date(time).toLocaleString('sv').slice(0, 16);
 
-  // A suspended app runs no timers, while the operating system still delivers notifications.
-  const setTimer = clock.setTimer.bind(clock);
-  Object.assign(notifier, { clock: { getTime: () => clock.getTime(), setTimer } });
-  clock.setTimer = () => () => undefined;
   await window.preview.enterForeground();
+  clock.isAppSuspended = true;
 
   const firstDeliveryIndex = notifier.deliveries.length;
   const responses = plan.responses
@@ -56,7 +53,6 @@ async function runInBackground(plan: BackgroundPlan): Promise<DeliveredReminder[
   }
 
   clock.moveTo(Date.parse(plan.endDateTime));
-  clock.setTimer = setTimer;
   await window.preview.enterForeground();
   return notifier.deliveries
     .slice(firstDeliveryIndex)

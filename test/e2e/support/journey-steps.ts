@@ -1,35 +1,17 @@
-import { mock } from 'node:test';
-
 import type { AppPage } from '../../../dev/harness/app-page';
 import { downloadBackup, openImportReview } from '../../../dev/harness/backup-steps';
 import type { PlannedMedicine } from './dose-tally';
 import { getHarness } from './test-app';
 
-type SetTimeZone = (timeZone: string) => Promise<void>;
-
 /** Calls `run` on a new phone at `now` in `timeZone`, after the first launch's notice. */
 export async function runOnNewPhone(
-  { now, timeZone }: { now: string; timeZone: string },
-  run: (app: AppPage, setTimeZone: SetTimeZone) => Promise<void>,
+  options: { now: string; timeZone: string },
+  run: (app: AppPage) => Promise<void>,
 ): Promise<void> {
   const harness = await getHarness();
-  const openPage = harness.browser.newPage.bind(harness.browser);
-  let setTimeZone: SetTimeZone;
-  // Only the DevTools session that set a time zone can change it, so Playwright must not set one.
-  const openPageInZone: typeof openPage = async (options) => {
-    const page = await openPage({ ...options, timezoneId: undefined });
-    const session = await page.context().newCDPSession(page);
-    setTimeZone = async (timezoneId) => {
-      await session.send('Emulation.setTimezoneOverride', { timezoneId });
-    };
-    await setTimeZone(timeZone);
-    return page;
-  };
-  mock.method(harness.browser, 'newPage', openPageInZone, { times: 1 });
-
-  await harness.runApp({ scenario: 'first-launch', now }, async (app) => {
+  await harness.runApp({ scenario: 'first-launch', ...options }, async (app) => {
     await app.pressButton('I understand');
-    await run(app, setTimeZone);
+    await run(app);
   });
 }
 

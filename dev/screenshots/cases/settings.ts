@@ -1,9 +1,9 @@
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const SETTINGS = { scenario: 'typical', path: '/settings' } as const;
 const REMINDERS = { scenario: 'typical', path: '/reminders', isFullHeight: true } as const;
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'settings', ...SETTINGS, isFullHeight: true },
   {
     name: 'settings-long-name-reminders-off',

@@ -1,6 +1,6 @@
 import type { AppPage } from '../../harness/app-page';
 import { getSampleId } from '../../scenarios/sample-id';
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const LONG_TITLE = 'Hepatology follow-up with contrast ultrasound and endoscopy';
 
@@ -28,10 +28,20 @@ async function confirmMarkDone(app: AppPage): Promise<void> {
   await app.pressButton('Confirm');
 }
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'checkups', ...LIST },
   { name: 'checkups-empty', ...LIST, scenario: 'empty' },
-  { name: 'checkups-load-failed', ...LIST, failure: 'read' },
+  {
+    name: 'checkups-load-failed',
+    ...LIST,
+    steps: async (app) => {
+      await app.callPreview('setFailure', 'read', true);
+      await app.page.evaluate(() =>
+        window.preview.services.changeStore.setState({ topics: ['checkups'] }),
+      );
+      await app.waitForText('could not be loaded');
+    },
+  },
   { name: 'checkups-long-title', ...LIST, steps: addLongCheckup, isFullHeight: true },
   {
     name: 'checkups-on-today',

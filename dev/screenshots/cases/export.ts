@@ -1,5 +1,5 @@
 import type { AppPage } from '../../harness/app-page';
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const TYPICAL = { scenario: 'typical', path: '/export' } as const;
 
@@ -8,7 +8,7 @@ async function generateAndWait(app: AppPage, text: string | RegExp): Promise<voi
   await app.waitForText(text);
 }
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { ...TYPICAL, name: 'export' },
   { ...TYPICAL, name: 'export-empty', scenario: 'empty' },
   {

@@ -1,6 +1,6 @@
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'first-launch', scenario: 'first-launch' },
   { name: 'launch-failed', scenario: 'empty', failure: 'open' },
 ];

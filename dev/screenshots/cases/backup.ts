@@ -1,6 +1,6 @@
 import type { AppPage } from '../../harness/app-page';
 import { deleteAllData, downloadBackup, openImportReview } from '../../harness/backup-steps';
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const EXPORT_SCREEN = { scenario: 'typical', path: '/backup/export' } as const;
 const IMPORT_SCREEN = { scenario: 'typical', path: '/backup/import' } as const;
@@ -44,7 +44,7 @@ async function confirmReplacement(app: AppPage): Promise<void> {
   await app.pressButton('Replace everything');
 }
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'backup-export', ...EXPORT_SCREEN },
   { name: 'backup-export-heavy', ...EXPORT_SCREEN, scenario: 'heavy', isFullHeight: true },
   { name: 'backup-export-empty', ...EXPORT_SCREEN, scenario: 'empty' },

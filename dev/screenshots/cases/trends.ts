@@ -1,8 +1,8 @@
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const TRENDS = { scenario: 'typical', path: '/trends' } as const;
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'trends-month', ...TRENDS },
   {
     name: 'trends-month-day',
@@ -28,5 +28,12 @@ export const shots: Shot[] = [
     steps: (app) => app.pressControl('radio', 'Year'),
   },
   { name: 'trends-empty', ...TRENDS, scenario: 'empty' },
-  { name: 'trends-load-failed', ...TRENDS, failure: 'read' },
+  {
+    name: 'trends-load-failed',
+    scenario: 'typical',
+    steps: async (app) => {
+      await app.callPreview('setFailure', 'read', true);
+      await app.pressControl('tab', 'Trends');
+    },
+  },
 ];

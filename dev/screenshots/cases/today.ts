@@ -1,6 +1,6 @@
 import type { AppPage } from '../../harness/app-page';
 import { getSampleId } from '../../scenarios/sample-id';
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const TYPICAL = { scenario: 'typical' } as const;
 const BLANK_EDITOR = { scenario: 'empty', path: '/medicine/new' } as const;
@@ -11,7 +11,7 @@ async function addMedicine(app: AppPage, name: string, setUp?: () => Promise<voi
   await app.pressButton('Save medicine');
 }
 
-export const shots: Shot[] = [
+export const cases: ScreenshotCase[] = [
   { name: 'today-no-plan', scenario: 'empty', permission: 'denied' },
   { name: 'today-due', ...TYPICAL },
   {
@@ -73,7 +73,20 @@ export const shots: Shot[] = [
   },
   { name: 'today-inexact-alarms', ...TYPICAL, canScheduleExactly: false },
   { name: 'today-scheduling-failed', ...TYPICAL, failure: 'scheduling' },
-  { name: 'today-load-failed', ...TYPICAL, failure: 'read' },
+  {
+    name: 'today-load-failed',
+    ...TYPICAL,
+    steps: async (app) => {
+      await app.callPreview('setFailure', 'read', true);
+      await app.callPreview('enterForeground');
+    },
+  },
+  {
+    name: 'today-several-due',
+    scenario: 'heavy',
+    now: '2027-01-21T07:30',
+    steps: (app) => app.callPreview('setClock', '2027-01-21T08:02'),
+  },
   {
     name: 'today-write-failed',
     ...TYPICAL,
@@ -86,8 +99,9 @@ export const shots: Shot[] = [
     name: 'today-expired-action',
     ...TYPICAL,
     steps: async (app) => {
-      await app.callPreview('setClock', '2027-01-22T07:00');
+      await app.callPreview('setClockInBackground', '2027-01-22T07:00');
       await app.callPreview('respond', 'taken');
+      await app.callPreview('enterForeground');
     },
   },
   { name: 'today-sheet-taken', ...TYPICAL, steps: (app) => app.pressButton(/^Entecavir, 08:00/) },

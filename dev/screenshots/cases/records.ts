@@ -1,6 +1,6 @@
 import type { AppPage } from '../../harness/app-page';
 import { getSampleId } from '../../scenarios/sample-id';
-import type { Shot } from '../shot';
+import type { ScreenshotCase } from '../screenshot-case';
 
 const LONG_LAB_NAME = 'University Teaching Hospital, Department of Gastroenterology';
 
@@ -41,15 +41,15 @@ async function openDamagedFile(app: AppPage, cellName: RegExp): Promise<void> {
   await app.pressButton(cellName);
 }
 
-const segmentShots = ['lab', 'imaging', 'documents'].flatMap((segment) =>
-  (['empty', 'typical', 'heavy'] as const).map((scenario): Shot => ({
+const segmentCases = ['lab', 'imaging', 'documents'].flatMap((segment) =>
+  (['empty', 'typical', 'heavy'] as const).map((scenario): ScreenshotCase => ({
     name: `records-${segment}-${scenario}`,
     scenario,
     path: `/records?segment=${segment}`,
   })),
 );
 
-const labShots: Shot[] = [
+const labCases: ScreenshotCase[] = [
   {
     name: 'records-all-markers',
     scenario: 'typical',
@@ -116,7 +116,7 @@ const labShots: Shot[] = [
   },
 ];
 
-const imagingShots: Shot[] = [
+const imagingCases: ScreenshotCase[] = [
   {
     name: 'imaging-elastography',
     scenario: 'typical',
@@ -149,7 +149,7 @@ const imagingShots: Shot[] = [
   },
 ];
 
-const documentShots: Shot[] = [
+const documentCases: ScreenshotCase[] = [
   { name: 'document-add', ...DOCUMENTS, steps: (app) => app.pressButton('Add document') },
   {
     name: 'document-denied',
@@ -185,4 +185,9 @@ const documentShots: Shot[] = [
   { name: 'document-link', scenario: 'typical', path: `${getDocumentPath(1)}/link` },
 ];
 
-export const shots: Shot[] = [...segmentShots, ...labShots, ...imagingShots, ...documentShots];
+export const cases: ScreenshotCase[] = [
+  ...segmentCases,
+  ...labCases,
+  ...imagingCases,
+  ...documentCases,
+];
