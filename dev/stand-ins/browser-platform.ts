@@ -19,6 +19,10 @@ import type { PreviewClock } from './preview-clock';
 class BrowserDevice extends FakeDevice {
   isSplashScreenHidden = false;
 
+  override runAfterPaint(callback: () => void): void {
+    requestAnimationFrame(() => setTimeout(callback));
+  }
+
   override hideSplashScreen(): void {
     this.isSplashScreenHidden = true;
   }

@@ -1,6 +1,5 @@
-import { scaleLinear } from 'd3-scale';
-
 import type { Formatter } from './formatter';
+import { createAxisFromZero, createLinearScale } from './linear-scale';
 import { fromDayNumber } from './local-date';
 import type { MarkerSeries } from './marker-series';
 
@@ -41,10 +40,11 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 function createLinearAxis(values: number[], formatter: Formatter): ValueAxis {
-  const scale = scaleLinear([0, Math.max(0, ...values) || 1], [0, 1]).nice(LINEAR_TICK_COUNT);
+  const { limit, tickValues } = createAxisFromZero(Math.max(0, ...values) || 1, LINEAR_TICK_COUNT);
+  const scale = createLinearScale([0, limit], [0, 1]);
   return {
     getFraction: scale,
-    ticks: scale.ticks(LINEAR_TICK_COUNT).map((value) => ({
+    ticks: tickValues.map((value) => ({
       fraction: scale(value),
       label: formatter.formatNumber(value),
       exponent: null,
@@ -58,9 +58,9 @@ function createLogAxis(values: number[]): ValueAxis {
   const span = Math.max(MIN_LOG_INTERVAL_COUNT, Math.ceil(Math.max(...exponents)) - minExponent);
   const step = Math.ceil(span / MAX_LOG_INTERVAL_COUNT);
   const intervalCount = Math.ceil(span / step);
-  const scale = scaleLinear([minExponent, minExponent + step * intervalCount], [0, 1]).clamp(true);
+  const scale = createLinearScale([minExponent, minExponent + step * intervalCount], [0, 1]);
   return {
-    getFraction: (value) => (value > 0 ? scale(Math.log10(value)) : 0),
+    getFraction: (value) => (value > 0 ? Math.min(1, Math.max(0, scale(Math.log10(value)))) : 0),
     ticks: Array.from({ length: intervalCount + 1 }, (_, index) => ({
       fraction: index / intervalCount,
       label: '10',

@@ -1,7 +1,7 @@
-import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
 import type { Formatter } from './formatter';
+import { createLinearScale } from './linear-scale';
 import { toDayNumber } from './local-date';
 import {
   createTimeLabels,
@@ -125,8 +125,7 @@ export function createMarkerChartGeometry(
   const firstDayNumber = Math.min(...dayNumbers);
   const lastDayNumber = Math.max(...dayNumbers);
   const inset = LAYOUT.pointInset * fontSize;
-  // d3 maps a domain of zero length, which is a single date, to the middle of the range.
-  const getX = scaleLinear([firstDayNumber, lastDayNumber], [left + inset, width - inset]);
+  const getX = createLinearScale([firstDayNumber, lastDayNumber], [left + inset, width - inset]);
   const getFractionY = (fraction: number): number => bottom - fraction * plot.height;
   const getY = (value: number): number => getFractionY(axis.getFraction(value));
 

@@ -1,6 +1,6 @@
-import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 
+import { createLinearScale } from './linear-scale';
 import { toDayNumber } from './local-date';
 import type { MarkerSeries, SeriesPoint } from './marker-series';
 
@@ -30,11 +30,11 @@ export function createSparklineGeometry(
   const dayNumbers = series.points.map(({ date }) => toDayNumber(date));
   const heights = series.points.map(createHeightAccessor(series));
   const minHeight = series.scale === 'linear' ? 0 : Math.min(...heights);
-  const getX = scaleLinear(
+  const getX = createLinearScale(
     [Math.min(...dayNumbers), Math.max(...dayNumbers)],
     [MARGIN, width - MARGIN],
   );
-  const getY = scaleLinear([minHeight, Math.max(...heights)], [height - MARGIN, MARGIN]);
+  const getY = createLinearScale([minHeight, Math.max(...heights)], [height - MARGIN, MARGIN]);
   const coordinates = dayNumbers.map((dayNumber, index): [number, number] => [
     getX(dayNumber),
     getY(heights[index] ?? 0),

@@ -54,7 +54,7 @@ function changeOutcomes(
       return dose;
     }),
   );
-  void syncSchedule(services);
+  services.device.runAfterPaint(() => void syncSchedule(services));
   return previousDoses;
 }
 

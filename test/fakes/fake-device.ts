@@ -43,6 +43,10 @@ export class FakeDevice implements Device {
     this.openedSettingsPages.push(page);
   }
 
+  runAfterPaint(callback: () => void): void {
+    callback();
+  }
+
   playHaptic(): void {
     this.hapticCount += 1;
   }

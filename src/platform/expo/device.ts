@@ -37,6 +37,8 @@ export function createDevice(): Device {
       return () => foregroundListeners.delete(listener);
     },
     openSettings,
+    // React Native mounts an update when the task that made it ends.
+    runAfterPaint: (callback) => void setTimeout(callback, 0),
     playHaptic() {
       notificationAsync(NotificationFeedbackType.Success).catch((error: unknown) =>
         logger.logError('playHaptic', error),

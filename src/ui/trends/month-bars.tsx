@@ -1,10 +1,10 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-session';
 import { calculateAdherence } from '@/models/adherence';
 import { getMonthName } from '@/models/formatter';
+import { createAxisFromZero, createLinearScale } from '@/models/linear-scale';
 import type { MonthCounts } from '@/models/trends';
 import { AppText } from '@/ui/components/app-text';
 import { createStylesHook, useColors } from '@/ui/theme';
@@ -28,14 +28,13 @@ export function MonthBars({ months }: { months: MonthCounts[] }): ReactElement {
   const colors = useColors();
   const { formatNumber } = useFormatter();
   const totals = months.map((month) => calculateAdherence(month).finalCount);
-  const getHeight = scaleLinear([0, Math.max(TICK_COUNT, ...totals)], [0, PLOT_HEIGHT]).nice(
-    TICK_COUNT,
-  );
+  const { limit, tickValues } = createAxisFromZero(Math.max(TICK_COUNT, ...totals), TICK_COUNT);
+  const getHeight = createLinearScale([0, limit], [0, PLOT_HEIGHT]);
 
   return (
     <View style={styles.chart}>
       <View aria-hidden style={styles.grid}>
-        {getHeight.ticks(TICK_COUNT).map((tick) => (
+        {tickValues.map((tick) => (
           <View
             key={tick}
             style={[styles.tick, { bottom: getHeight(tick) - TICK_LABEL_HEIGHT / 2 }]}
