@@ -29,5 +29,9 @@ function findChromium(): string {
 
 /** Launches headless Chromium. The caller closes it. */
 export async function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromium(), args: LAUNCH_FLAGS });
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: LAUNCH_FLAGS,
+    env: { ...process.env, FONTCONFIG_FILE: join(__dirname, 'fonts.conf') },
+  });
 }

@@ -20,6 +20,7 @@ import {
   listMedicineDosesFrom,
   listPendingDoses,
   updateDose,
+  updateDoseProgress,
 } from '@/storage/dose-repository';
 import { listMedicines, updateMedicineRow } from '@/storage/medicine-repository';
 
@@ -75,9 +76,8 @@ function advanceUnrecordedDoses(services: Services, time: ScheduleTime): boolean
   for (const dose of unrecordedDoses) {
     const advancedDose = advanceDose(dose, time);
     if (advancedDose === dose) continue;
-    const { state, scheduledAt, doseDate, snoozedUntil } = advancedDose;
-    if (isMissSuperseded(database, { ...dose, scheduledAt }, time)) continue;
-    updateDose(database, dose.id, { state, scheduledAt, doseDate, snoozedUntil });
+    if (isMissSuperseded(database, { ...advancedDose, state: dose.state }, time)) continue;
+    updateDoseProgress(database, advancedDose);
     hasWritten = true;
   }
   return hasWritten;

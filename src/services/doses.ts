@@ -11,7 +11,7 @@ import {
 } from '@/models/dose-state';
 import type { LocalTime } from '@/models/local-date';
 import { UserError } from '@/models/user-error';
-import { findDose, updateDose } from '@/storage/dose-repository';
+import { findDose, updateDoseProgress } from '@/storage/dose-repository';
 import { findMedicine } from '@/storage/medicine-repository';
 
 import { commitWrite } from './changes';
@@ -49,7 +49,7 @@ function changeOutcomes(
       }
       const { state, takenAt, recordedAt } = createOutcome(dose, time);
       const changedDose = updateToNow({ ...dose, state, takenAt, recordedAt });
-      updateDose(database, doseId, changedDose);
+      updateDoseProgress(database, changedDose);
       replanUndoneDose(services, changedDose, time);
       return dose;
     }),

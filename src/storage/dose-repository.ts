@@ -73,6 +73,19 @@ export function updateDose(database: Database, id: string, values: Partial<Dose>
   database.update(doses).set(values).where(eq(doses.id, id)).run();
 }
 
+/** Stores the fields that marking a dose and the passing of time change. */
+export function updateDoseProgress(database: Database, dose: Dose): void {
+  const { state, takenAt, recordedAt, scheduledAt, doseDate, snoozedUntil } = dose;
+  updateDose(database, dose.id, {
+    state,
+    takenAt,
+    recordedAt,
+    scheduledAt,
+    doseDate,
+    snoozedUntil,
+  });
+}
+
 export function deleteDose(database: Database, id: string): void {
   database.delete(doses).where(eq(doses.id, id)).run();
 }
