@@ -61,3 +61,9 @@ export async function moveClock(services: TestServices, dateTime: string): Promi
   await act(() => setClock(services, dateTime));
   await settleApp();
 }
+
+/** Runs something outside the UI, such as a service call, while the app is open. */
+export async function runAndSettle(action: () => unknown): Promise<void> {
+  await act(async () => void (await action()));
+  await settleApp();
+}

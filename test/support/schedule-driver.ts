@@ -1,6 +1,7 @@
 import type { Dose } from '@/models/dose';
 import { toLocalDate, toLocalTime } from '@/models/local-date';
 import type { MedicineInput } from '@/models/medicine';
+import { markDose } from '@/services/doses';
 import { addMedicine } from '@/services/medicines';
 import { syncSchedule } from '@/services/sync-schedule';
 import { listDoses } from '@/storage/dose-repository';
@@ -57,4 +58,14 @@ export async function listReminderTimes(services: TestServices, date: string): P
 /** Acts on the newest notification in the tray. */
 export function respondToLatest(services: TestServices, action: 'taken' | 'snooze' | 'open') {
   return services.notifier.respond([...services.notifier.tray.keys()].at(-1) ?? '', action);
+}
+
+/** Returns a plan at `time` on 21 January 2027, with the doses at `takenTimes` marked. */
+export async function createPlanAt(time: string, times: string[], takenTimes: string[] = []) {
+  const plan = await createPlan(`2027-01-21 05:00`, { times });
+  for (const takenTime of takenTimes) {
+    markDose(plan.services, getDose(plan.services, `2027-01-21 ${takenTime}`).id);
+  }
+  await reopenAt(plan.services, `2027-01-21 ${time}`);
+  return plan;
 }

@@ -50,7 +50,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderWidth: 1.5,
-    borderColor: colors.outline,
+    borderColor: colors.fieldOutline,
     borderRadius: RADII.field,
     backgroundColor: colors.card,
     color: colors.text,

@@ -24,6 +24,8 @@ export const LIGHT_COLORS = {
   onStatus: '#1E2926',
   /** The selected segment of a control whose track is `fill`. */
   raised: '#FFFFFF',
+  /** The border of a text input, which must show on `card` as well as on `canvas`. */
+  fieldOutline: '#DAD4C8',
   scrim: 'rgba(17, 25, 23, 0.5)',
 };
 
@@ -54,6 +56,7 @@ export const DARK_COLORS: Colors = {
   skipped: '#6F7C77',
   onStatus: '#111917',
   raised: '#3B4A45',
+  fieldOutline: '#46554F',
   scrim: 'rgba(0, 0, 0, 0.62)',
 };
 
