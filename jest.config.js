@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 // Workers inherit TZ. `npm run test:zones` sets it to repeat the date-dependent suites.
@@ -14,6 +16,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

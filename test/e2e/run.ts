@@ -7,7 +7,7 @@ const testPaths = listFiles(__dirname, '.e2e.ts', process.argv.slice(2));
 buildPreview();
 const { status } = spawnSync(
   process.execPath,
-  ['--import', 'tsx', '--test', '--test-reporter=spec', '--test-concurrency=1', ...testPaths],
+  ['--import', 'tsx', '--test', '--test-reporter=spec', '--test-concurrency=2', ...testPaths],
   { stdio: 'inherit' },
 );
 process.exitCode = status ?? 1;
