@@ -1,5 +1,5 @@
 import type { Dose } from '@/models/dose';
-import { canStillBeTaken } from '@/models/dose-state';
+import { canStillBeTaken, createTakenOutcome } from '@/models/dose-state';
 import { MINUTE_MS } from '@/models/local-date';
 import { parseNotificationOwner, type NotificationOwner } from '@/models/notification-id';
 import { MIN_SCHEDULE_LEAD_MS, type NotificationResponse } from '@/platform/notifier';
@@ -26,6 +26,12 @@ function applyDoseAction(services: Services, dose: Dose, action: 'taken' | 'snoo
   if (!canStillBeTaken(dose, time)) {
     commitWrite(services, 'schedule', (database) =>
       setMetadata(database, 'expiredActionDate', dose.doseDate),
+    );
+  } else if (action === 'taken' && dose.doseDate > time.today) {
+    // A flight west has made the delivered dose's day a future one, which `markDose` refuses.
+    // Left unrecorded, the dose would be reminded of a second time.
+    commitWrite(services, 'schedule', (database) =>
+      updateDose(database, dose.id, createTakenOutcome(dose, time.now, time.now)),
     );
   } else if (action === 'taken') {
     markDose(services, dose.id);

@@ -1,6 +1,6 @@
 import { HOUR_MS, toInstant, type LocalDate } from '@/models/local-date';
 import { markDose } from '@/services/doses';
-import { addMedicine, pauseMedicine } from '@/services/medicines';
+import { addMedicine, editMedicine, pauseMedicine } from '@/services/medicines';
 import { updateSettings } from '@/services/settings';
 import { listDoses, listPendingDoses } from '@/storage/dose-repository';
 
@@ -113,4 +113,10 @@ describe('an archive from a zone 6 hours ahead', () => {
     const [takenDose] = listDoses(target.getDatabase(), { from: '2027-01-21', to: '2027-01-21' });
     expect(takenDose?.scheduledAt).toBe(parseDateTime('2027-01-21 02:00'));
   });
+});
+
+test('tonight’s dose, which an edit kept at its old time, survives an import', async () => {
+  editMedicine(source, medicineId, buildMedicineInput({ times: ['07:00', '08:00', '12:00'] }));
+  const target = await importAt('2027-01-21 15:00');
+  expect(describeDoses(target, '2027-01-21')).toContain('20:00 pending');
 });

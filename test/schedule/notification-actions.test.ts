@@ -120,6 +120,13 @@ describe('after the dose’s day has closed', () => {
   });
 });
 
+test('Taken records a delivered dose whose day a flight west has put in the future', async () => {
+  const services = await createDueReminder();
+  await setClock(services, '2027-01-20 23:30');
+  await respondToLatest(services, 'taken');
+  expect(describeDoses(services, TODAY)).toEqual(['08:00 taken']);
+});
+
 test('an action that cannot be saved is reported by a notification', async () => {
   const services = await createDueReminder();
   services.sqlite.isWriteFailing = true;
