@@ -1,3 +1,4 @@
+import type { ScheduleTime } from '@/models/dose-day';
 import { getGenerationHorizon, listOpenDaySlots } from '@/models/dose-slots';
 import { addDaysToDate, toInstant } from '@/models/local-date';
 import { hasMedicineEnded, type Medicine, type MedicineInput } from '@/models/medicine';
@@ -12,14 +13,34 @@ import {
   listMedicines,
 } from '@/storage/medicine-repository';
 
-import { insertSlotDoses, replanMedicine } from './dose-generation';
+import { commitWrite } from './changes';
+import { advanceSchedule, insertSlotDoses, replanMedicine } from './dose-generation';
 import { getScheduleTime } from './schedule-time';
 import type { Services } from './services';
-import { commitScheduleWrite } from './sync-schedule';
+import { syncSchedule } from './sync-schedule';
+
+/** Commits `write` against an up-to-date schedule, then syncs in the background. */
+function commitScheduleWrite<Result>(
+  services: Services,
+  write: (database: Database, time: ScheduleTime) => Result,
+): Result {
+  const time = getScheduleTime(services);
+  const result = commitWrite(services, 'schedule', (database) => {
+    advanceSchedule(services, time);
+    return write(database, time);
+  });
+  void syncSchedule(services);
+  return result;
+}
+
+function findExistingMedicine(database: Database, id: string): Medicine | undefined {
+  const medicine = findMedicine(database, id);
+  return medicine?.deletedAt === null ? medicine : undefined;
+}
 
 function getExistingMedicine(database: Database, id: string): Medicine {
-  const medicine = findMedicine(database, id);
-  if (!medicine || medicine.deletedAt !== null) throw new Error(`No medicine has the id ${id}.`);
+  const medicine = findExistingMedicine(database, id);
+  if (!medicine) throw new Error(`No medicine has the id ${id}.`);
   return medicine;
 }
 
@@ -41,8 +62,8 @@ export function loadMedicines(services: Services): Medicine[] {
 /** Returns a medicine with its doses from today on, or null if it is unknown or deleted. */
 export function loadMedicineWithDoses(services: Services, id: string): MedicineWithDoses | null {
   const database = services.getDatabase();
-  const medicine = findMedicine(database, id);
-  if (!medicine || medicine.deletedAt !== null) return null;
+  const medicine = findExistingMedicine(database, id);
+  if (!medicine) return null;
   return { medicine, doses: listMedicineDosesFrom(database, id, getScheduleTime(services).today) };
 }
 
@@ -67,11 +88,10 @@ export function editMedicine(services: Services, id: string, input: MedicineInpu
   commitScheduleWrite(services, (database, time) => {
     const medicine = getExistingMedicine(database, id);
     replanMedicine(services, { ...medicine, ...input }, time);
+    if (medicine.endDate === null || medicine.paused || hasMedicineEnded(input, time.today)) return;
     // Restarting an ended medicine erases its end date, so the gap is kept as a pause for the PDF.
-    const gapStart = medicine.endDate === null ? time.today : addDaysToDate(medicine.endDate, 1);
-    if (gapStart < time.today && !medicine.paused && !hasMedicineEnded(input, time.today)) {
-      recordPause(services, id, toInstant(gapStart, '00:00'), time.now);
-    }
+    const gapStart = addDaysToDate(medicine.endDate, 1);
+    if (gapStart < time.today) recordPause(services, id, toInstant(gapStart, '00:00'), time.now);
   });
 }
 

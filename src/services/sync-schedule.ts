@@ -1,7 +1,4 @@
-import type { ScheduleTime } from '@/models/dose-day';
-import type { Database } from '@/storage/database';
-
-import { commitWrite, publishChange } from './changes';
+import { publishChange } from './changes';
 import { advanceSchedule } from './dose-generation';
 import { getScheduleTime } from './schedule-time';
 import type { Services } from './services';
@@ -36,18 +33,4 @@ export function syncSchedule(services: Services, mode: SyncMode = 'diff'): Promi
     );
     services.reminderStore.setState({ hasSyncFailed: !(hasSyncedDoses && hasSyncedNotifications) });
   });
-}
-
-/** Commits `write` against an up-to-date schedule, then syncs in the background. */
-export function commitScheduleWrite<Result>(
-  services: Services,
-  write: (database: Database, time: ScheduleTime) => Result,
-): Result {
-  const time = getScheduleTime(services);
-  const result = commitWrite(services, 'schedule', (database) => {
-    advanceSchedule(services, time);
-    return write(database, time);
-  });
-  void syncSchedule(services);
-  return result;
 }
